@@ -1,0 +1,44 @@
+CREATE DOMAIN zip_code AS text CHECK (VALUE ~ '^[0-9]{5}$');
+CREATE DOMAIN state_code AS text CHECK (VALUE ~ '^[A-Z]{2}$');
+-- 0 is an at-large seat or a delegate.
+CREATE DOMAIN district_number AS smallint CHECK (VALUE BETWEEN 0 AND 99);
+CREATE DOMAIN phone_number AS text CHECK (VALUE ~ '^\+1[0-9]{10}$');
+
+CREATE TABLE officials (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  bioguide_id text UNIQUE,
+  name text NOT NULL,
+  last_name text NOT NULL,
+  chamber text NOT NULL CHECK (chamber IN ('house', 'senate')),
+  state state_code NOT NULL,
+  district district_number,
+  party text NOT NULL,
+  phone phone_number,
+  fax_number phone_number,
+  email text,
+  social_handle text CHECK (social_handle ~ '^[A-Za-z0-9_]{1,15}$'),
+  website text,
+  contact_form_url text,
+  active boolean NOT NULL DEFAULT true,
+  updated_at timestamptz NOT NULL,
+  CONSTRAINT only_house_has_districts CHECK ((chamber = 'house') = (district IS NOT NULL))
+);
+CREATE INDEX officials_by_state ON officials (state) WHERE active;
+
+CREATE TABLE district_offices (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  official_id uuid NOT NULL REFERENCES officials,
+  city text NOT NULL,
+  phone phone_number,
+  fax_number phone_number
+);
+CREATE INDEX district_offices_by_official ON district_offices (official_id);
+
+CREATE TABLE district_zips (
+  zip zip_code NOT NULL,
+  state state_code NOT NULL,
+  district district_number NOT NULL,
+  -- Fraction of the ZIP's land area; null when the source has none.
+  share real CHECK (share BETWEEN 0 AND 1),
+  PRIMARY KEY (zip, state, district)
+);
