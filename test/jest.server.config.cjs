@@ -1,0 +1,15 @@
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/test'],
+  testMatch: [
+    '<rootDir>/test/{api,faults,units/common,units/server}/**/*.spec.js',
+  ],
+  transform: {},
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  setupFiles: ['<rootDir>/test/support/seedProperties.js'],
+  // Keeps the test servers within PostgreSQL's default 100 connections.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
+  testTimeout: 60_000,
+};
