@@ -27,6 +27,10 @@ CREATE TABLE actions (
     state IN ('draft', 'removed') OR (published_at IS NOT NULL AND methods <> '{}')
   )
 );
+CREATE INDEX actions_by_publisher ON actions (publisher_id, created_at DESC, id DESC);
+CREATE INDEX actions_open_by_publisher ON actions (publisher_id, published_at DESC, id DESC)
+  WHERE state = 'published';
+CREATE INDEX actions_open_by_deadline ON actions (deadline) WHERE state = 'published';
 
 -- An action's counts are the sums over its stripes, so that simultaneous
 -- completions do not wait on one row lock. Counts never decrease.

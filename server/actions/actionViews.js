@@ -1,0 +1,76 @@
+import { getActionState } from '@townbell/common/actionState.js';
+
+import { findOfficialsByIds } from '../directory/officials.js';
+import { sql } from '../platform/database.js';
+
+/** Selects the stored columns of `actions`. */
+export const ACTION_COLUMNS = sql`
+  actions.id, actions.publisher_id, actions.title, actions.body, actions.talking_points,
+  actions.methods, actions.target_mode, actions.chamber, actions.target_official_ids,
+  actions.script, actions.email_subject, actions.letter_template, actions.tweet_text,
+  actions.donate_url, actions.petition_text, actions.petition_goal, actions.deadline,
+  actions.state, actions.created_at, actions.published_at`;
+
+/** Selects the input of buildActionViews from `actions` joined to `publishers`. */
+export function selectActionColumns(viewerId) {
+  return sql`
+    ${ACTION_COLUMNS},
+    json_build_object(
+      'id', publishers.id, 'name', publishers.name, 'type', publishers.type,
+      'verified', publishers.verified, 'domains', publishers.domains) AS publisher,
+    (SELECT json_build_object(
+        'completionCount', coalesce(sum(stripes.completion_count), 0),
+        'signerCount', coalesce(sum(stripes.signer_count), 0))
+      FROM action_counters stripes WHERE stripes.action_id = actions.id) AS counters,
+    (SELECT coalesce(json_agg(json_build_object(
+        'id', own.id, 'method', own.method, 'officialId', own.official_id,
+        'outcome', own.outcome, 'visibility', own.visibility, 'occurredAt', own.occurred_at)
+        ORDER BY own.occurred_at, own.id), '[]')
+      FROM completions own
+      WHERE own.user_id = ${viewerId} AND own.action_id = actions.id) AS my_completions`;
+}
+
+function getSpecificTargetIds(action) {
+  return action.targetMode === 'specific' ? action.targetOfficialIds : [];
+}
+
+async function findSpecificTargets(database, rows) {
+  const officialIds = [...new Set(rows.flatMap(getSpecificTargetIds))];
+  return officialIds.length > 0
+    ? findOfficialsByIds(database, officialIds)
+    : [];
+}
+
+/** Converts rows of selectActionColumns to the API's Action shape. */
+export async function buildActionViews(context, rows) {
+  const { clock, database, settings } = context;
+  const officials = await findSpecificTargets(database, rows);
+  const now = clock.now();
+
+  return rows.map(({ counters, myCompletions, ...action }) => {
+    const targetIds = new Set(getSpecificTargetIds(action));
+    return {
+      ...action,
+      state: getActionState(action, now),
+      targetOfficials: officials.filter(({ id }) => targetIds.has(id)),
+      completionCount: counters.completionCount,
+      signerCount: counters.signerCount,
+      counterVersion: counters.completionCount + counters.signerCount,
+      isFaxAvailable: settings.faxAddress !== null,
+      myCompletions: myCompletions.map(completion => ({
+        ...completion,
+        occurredAt: new Date(completion.occurredAt),
+      })),
+    };
+  });
+}
+
+/** Returns the Action in any state, or null. The caller checks who may see it. */
+export async function findActionView(context, viewerId, actionId) {
+  const rows = await context.database.query(sql`
+    SELECT ${selectActionColumns(viewerId)}
+    FROM actions JOIN publishers ON publishers.id = actions.publisher_id
+    WHERE actions.id = ${actionId}`);
+  const [action = null] = await buildActionViews(context, rows);
+  return action;
+}
