@@ -1,0 +1,46 @@
+import { DAY_MS } from '@townbell/common/constants.js';
+import { DAILY_PUSH_CAP } from '@townbell/common/push.js';
+
+import { sql } from '../platform/database.js';
+
+async function listRecentMessageIds(database, publisherId, now) {
+  const messages = await database.query(sql`
+    SELECT id FROM push_messages
+    WHERE publisher_id = ${publisherId} AND fanned_out_at > ${new Date(now - DAY_MS)}`);
+  return messages.map(message => message.id);
+}
+
+/**
+ * Returns the query for the followers that a push at `now` reaches. This is the
+ * only place that applies the notify setting and the cap.
+ */
+export async function buildRecipientQuery(database, publisherId, now) {
+  const unmutedFollowers = sql`
+    SELECT user_id FROM follows WHERE publisher_id = ${publisherId} AND notify`;
+  const messageIds = await listRecentMessageIds(database, publisherId, now);
+  if (messageIds.length < DAILY_PUSH_CAP) {
+    return unmutedFollowers;
+  }
+  // EXCEPT has no nested-loop plan, so stale statistics cannot make it quadratic.
+  return sql`
+    ${unmutedFollowers}
+    EXCEPT
+    SELECT user_id FROM notifications WHERE message_id = ANY(${messageIds})
+    GROUP BY user_id HAVING count(*) >= ${DAILY_PUSH_CAP}`;
+}
+
+/** Counts the followers that a publish would notify now, and those it would not. */
+export async function getAudience({ database, clock }, publisherId) {
+  const recipients = await buildRecipientQuery(
+    database,
+    publisherId,
+    clock.now(),
+  );
+  const counts = await database.queryOne(sql`
+    SELECT count(*) AS follower_count,
+      (SELECT count(*) FROM (${recipients}) AS recipients) AS notified_count,
+      count(*) FILTER (WHERE NOT notify) AS muted_count
+    FROM follows WHERE publisher_id = ${publisherId}`);
+  const { followerCount, notifiedCount, mutedCount } = counts;
+  return { ...counts, cappedCount: followerCount - notifiedCount - mutedCount };
+}

@@ -1,0 +1,50 @@
+import { buildActionPush } from '@townbell/common/push.js';
+
+import { sql } from '../platform/database.js';
+import { enqueuePush } from './delivery.js';
+
+/** Queues the one push of an action, atomically with `transaction`. */
+export async function queueActionPush(
+  { clock },
+  transaction,
+  { actionId, publisherId },
+) {
+  const names = await transaction.queryOne(sql`
+    SELECT actions.title AS action_title, publishers.name AS publisher_name
+    FROM actions JOIN publishers ON publishers.id = actions.publisher_id
+    WHERE actions.id = ${actionId}`);
+  const { title, body, url } = buildActionPush({ actionId, ...names });
+  const message = await transaction.queryOne(sql`
+    INSERT INTO push_messages (action_id, publisher_id, title, body, url, created_at)
+    VALUES (${actionId}, ${publisherId}, ${title}, ${body}, ${url}, ${clock.now()})
+    ON CONFLICT (action_id) DO NOTHING
+    RETURNING id`);
+  if (message) {
+    await enqueuePush(transaction, { messageId: message.id, publisherId });
+  }
+}
+
+/** Stores and queues a personal notice. Follow settings and the cap do not apply. */
+export async function notifyUsers(
+  { clock },
+  transaction,
+  { userIds, title, body, url },
+) {
+  const now = clock.now();
+  const message = await transaction.queryOne(sql`
+    WITH recipients AS (
+      SELECT id FROM users WHERE id = ANY(${userIds}) AND deleted_at IS NULL
+    ), message AS (
+      INSERT INTO push_messages (title, body, url, created_at, fanned_out_at)
+      SELECT ${title}, ${body}, ${url}, ${now}, ${now}
+      WHERE EXISTS (SELECT FROM recipients)
+      RETURNING id
+    ), inbox_rows AS (
+      INSERT INTO notifications (message_id, user_id, created_at)
+      SELECT message.id, recipients.id, ${now} FROM message, recipients
+    )
+    SELECT id FROM message`);
+  if (message) {
+    await enqueuePush(transaction, { messageId: message.id });
+  }
+}
