@@ -1,1 +1,3 @@
-export default {};
+import { registerFriendRoutes } from './routes.js';
+
+export default { registerRoutes: registerFriendRoutes };
