@@ -1,3 +1,34 @@
+import { startInterval } from '../platform/intervals.js';
 import { DELIVERY_TASKS } from './delivery.js';
+import { listenForAcknowledgements } from './receipts.js';
+import {
+  ACKNOWLEDGEMENT_TIMEOUT_MS,
+  resendUnacknowledgedPushes,
+} from './replay.js';
+import { deleteOldNotifications } from './retention.js';
+import {
+  registerDeliveryRoutes,
+  registerEditorRoutes,
+  registerInboxRoutes,
+} from './routes.js';
 
-export default { jobs: { tasks: DELIVERY_TASKS, concurrency: 4 } };
+export default {
+  registerRoutes(router, context) {
+    registerDeliveryRoutes(router, context);
+    registerInboxRoutes(router, context);
+    registerEditorRoutes(router, context);
+  },
+  start(context) {
+    listenForAcknowledgements(context);
+    return startInterval(
+      {
+        name: 'push resend',
+        intervalMs: ACKNOWLEDGEMENT_TIMEOUT_MS,
+        logger: context.logger,
+      },
+      () => resendUnacknowledgedPushes(context),
+    );
+  },
+  jobs: { tasks: DELIVERY_TASKS, concurrency: 4 },
+  deleteExpiredRows: deleteOldNotifications,
+};
