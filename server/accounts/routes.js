@@ -3,10 +3,13 @@ import {
   codeRequestSchema,
   tokenRequestSchema,
 } from '@townbell/common/schemas/auth.js';
+import { profileChangesSchema } from '@townbell/common/schemas/profile.js';
 
+import { getDelegation } from '../directory/delegations.js';
 import { createRateLimiter } from '../platform/rateLimits.js';
 import { parseInput } from '../platform/validation.js';
 import { hashText } from './hashing.js';
+import { updateProfile } from './profile.js';
 import { revokeSession } from './sessions.js';
 import { redeemSignInCode, sendSignInCode } from './signIn.js';
 
@@ -64,5 +67,14 @@ export function registerAccountRoutes(router, context) {
 
   router.get('/v1/me', (request, response) => {
     response.json(request.user);
+  });
+
+  router.patch('/v1/me', async (request, response) => {
+    const changes = parseInput(profileChangesSchema, request.body);
+    response.json(await updateProfile(context, request.user.id, changes));
+  });
+
+  router.get('/v1/me/officials', async (request, response) => {
+    response.json(await getDelegation(context.database, request.user));
   });
 }

@@ -1,1 +1,3 @@
-export default {};
+import { registerDirectoryRoutes } from './routes.js';
+
+export default { registerRoutes: registerDirectoryRoutes };

@@ -4,11 +4,17 @@ CREATE DOMAIN state_code AS text CHECK (VALUE ~ '^[A-Z]{2}$');
 CREATE DOMAIN district_number AS smallint CHECK (VALUE BETWEEN 0 AND 99);
 CREATE DOMAIN phone_number AS text CHECK (VALUE ~ '^\+1[0-9]{10}$');
 
+-- Lowercases and strips accents, so that "velazquez" matches "Velázquez".
+CREATE FUNCTION normalize_official_name(name text) RETURNS text
+  LANGUAGE sql IMMUTABLE
+  AS $$ SELECT lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f''’.,]', '', 'g')) $$;
+
 CREATE TABLE officials (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   bioguide_id text UNIQUE,
   name text NOT NULL,
   last_name text NOT NULL,
+  search_name text GENERATED ALWAYS AS (normalize_official_name(name)) STORED,
   chamber text NOT NULL CHECK (chamber IN ('house', 'senate')),
   state state_code NOT NULL,
   district district_number,
@@ -19,11 +25,14 @@ CREATE TABLE officials (
   social_handle text CHECK (social_handle ~ '^[A-Za-z0-9_]{1,15}$'),
   website text,
   contact_form_url text,
+  -- The contacts as last imported. A contact that differs from them is an admin's.
+  imported_contacts jsonb NOT NULL DEFAULT '{}',
   active boolean NOT NULL DEFAULT true,
   updated_at timestamptz NOT NULL,
   CONSTRAINT only_house_has_districts CHECK ((chamber = 'house') = (district IS NOT NULL))
 );
 CREATE INDEX officials_by_state ON officials (state) WHERE active;
+CREATE INDEX officials_by_last_name ON officials (last_name, id);
 
 CREATE TABLE district_offices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -41,4 +50,10 @@ CREATE TABLE district_zips (
   -- Fraction of the ZIP's land area; null when the source has none.
   share real CHECK (share BETWEEN 0 AND 1),
   PRIMARY KEY (zip, state, district)
+);
+
+-- The date that the last imported file of each kind describes.
+CREATE TABLE directory_sources (
+  kind text PRIMARY KEY CHECK (kind IN ('members', 'offices', 'zips')),
+  as_of date NOT NULL
 );

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import {
+  allowBlank,
+  createLineSchema,
+  stateSchema,
+  visibilitySchema,
+  zipSchema,
+} from './fields.js';
+import { districtSchema } from './officials.js';
+
+export const displayNameSchema = createLineSchema({
+  min: 2,
+  max: 40,
+  requiredMessage: 'Enter your name.',
+}).regex(/[\p{L}\p{N}]/u, 'Include a letter or a number.');
+
+export const streetSchema = allowBlank(createLineSchema({ max: 120 }));
+
+export const profileChangesSchema = z
+  .object({
+    displayName: displayNameSchema,
+    street: streetSchema,
+    zip: allowBlank(zipSchema),
+    state: stateSchema.nullable(),
+    district: districtSchema.nullable(),
+    visibilityDefault: visibilitySchema,
+    isOnboarded: z.boolean(),
+  })
+  .partial();
