@@ -1,1 +1,7 @@
-export default {};
+import { registerCompletionRoutes } from './routes.js';
+
+export default {
+  registerRoutes(router, context) {
+    registerCompletionRoutes(router, context);
+  },
+};

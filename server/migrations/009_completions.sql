@@ -22,6 +22,8 @@ CREATE TABLE completions (
   visibility visibility NOT NULL,
   -- The date in Washington on which a call was made.
   call_date date,
+  -- Client ids of the redials that improved this call, so their retries are recognized.
+  redial_ids uuid[] NOT NULL DEFAULT '{}',
   signer_name text,
   signer_zip zip_code,
   occurred_at timestamptz NOT NULL,
@@ -43,5 +45,8 @@ CREATE UNIQUE INDEX completions_once ON completions (
   action_id,
   method,
   coalesce(official_id, '00000000-0000-0000-0000-000000000000'),
-  coalesce(call_date, 'epoch')
+  coalesce(call_date, 'epoch'),
+  -- A failed letter does not block a new one. This is a column, not a WHERE
+  -- clause, so that the index still finds all of a user's rows for an action.
+  (CASE outcome WHEN 'failed' THEN id ELSE '00000000-0000-0000-0000-000000000000' END)
 );
