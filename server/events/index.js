@@ -1,1 +1,3 @@
-export default {};
+import { registerEventRoutes } from './routes.js';
+
+export default { registerRoutes: registerEventRoutes };
