@@ -1,1 +1,4 @@
-export default {};
+import { startLiveFeeds } from './live/index.js';
+import { registerFeedRoutes } from './routes.js';
+
+export default { registerRoutes: registerFeedRoutes, start: startLiveFeeds };

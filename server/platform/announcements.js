@@ -8,7 +8,12 @@ const CLUSTER_EVENT = 'announcements';
 export const ANNOUNCEMENTS = {
   /** `{ actionId, publisherId }`: published, edited after that, closed or removed. */
   actionChanged: 'actionChanged',
-  /** `{ userId, actionId, participantId }`: a completion was added or changed. */
+  /** `{ userId }` and who could see that deleted user's rows: see feeds/authors.js. */
+  authorErased: 'authorErased',
+  /**
+   * `{ userId, actionId, participantId, completionId }`: a completion was added
+   * or changed. A change of visibility also has `previousVisibility`.
+   */
   completionChanged: 'completionChanged',
   /** `{ eventId }`: edited after publishing, cancelled or removed. */
   eventChanged: 'eventChanged',

@@ -1,0 +1,107 @@
+// The audience rule. Pages and socket frames are both built from this file.
+import { raw, sql } from '../platform/database.js';
+
+const AUDIENCES = {
+  community: {
+    visibilities: raw(`('public')`),
+    shownAtColumn: raw('public_shown_at'),
+  },
+  friends: {
+    visibilities: raw(`('public', 'friends')`),
+    shownAtColumn: raw('friends_shown_at'),
+  },
+};
+
+const IS_ACTIVE_USER = sql`users.suspended_at IS NULL AND users.deleted_at IS NULL`;
+
+/** SQL condition: `actions` is neither a draft nor removed. */
+export const IS_LISTED_ACTION = sql`actions.state IN ('published', 'closed')`;
+
+/** SQL condition: `events` is not a draft, cancelled or removed. */
+export const IS_LISTED_EVENT = sql`events.status = 'published'`;
+
+/**
+ * Selects the users who share the Friends feed with `userId`. The relation is
+ * symmetric: pages pass the viewer and frames pass the author.
+ */
+export function selectFriendIds(userId) {
+  return sql`
+    SELECT addressee_id AS id FROM friendships
+    WHERE requester_id = ${userId} AND status = 'accepted'
+    UNION ALL
+    SELECT requester_id FROM friendships
+    WHERE addressee_id = ${userId} AND status = 'accepted'`;
+}
+
+/**
+ * Selects the users who share no Community rows with `userId`; also symmetric.
+ * A block deletes the friendship, so the Friends feed needs no such check.
+ */
+export function selectBlockedIds(userId) {
+  return sql`
+    SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${userId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}`;
+}
+
+/**
+ * Selects who may get a frame about the rows of `authorId` in `feed`, as JSON:
+ * `{ onlyUserIds }` or `{ exceptUserIds }`.
+ */
+export function selectAudience(feed, authorId) {
+  return feed === 'friends'
+    ? sql`json_build_object('onlyUserIds', ARRAY(${selectFriendIds(authorId)}))`
+    : sql`json_build_object('exceptUserIds', ARRAY(${selectBlockedIds(authorId)}))`;
+}
+
+/**
+ * SQL condition: `feed` shows the row of `table` when it has `visibility`. The
+ * shown-at column is null for a letter that has not been sent.
+ */
+export function matchSharedCompletion(
+  feed,
+  { table = raw('completions'), visibility = sql`${table}.visibility` } = {},
+) {
+  const { visibilities, shownAtColumn } = AUDIENCES[feed];
+  return sql`(${visibility} IN ${visibilities} AND ${table}.${shownAtColumn} IS NOT NULL)`;
+}
+
+/** SQL condition: friends see the RSVPs of `users` to `events`. */
+export const IS_SHARED_RSVP = sql`
+  users.visibility_default IN ${AUDIENCES.friends.visibilities}
+  AND ${IS_ACTIVE_USER} AND ${IS_LISTED_EVENT}`;
+
+/**
+ * Selects one row per person and action from the completions that `feed` shows.
+ * The earliest of those completions gives the row its position.
+ */
+export function selectCompletionActivities(feed) {
+  const { shownAtColumn } = AUDIENCES[feed];
+  const sharedSiblings = sql`
+    FROM completions siblings
+    WHERE siblings.user_id = completions.user_id AND siblings.action_id = completions.action_id
+      AND ${matchSharedCompletion(feed, { table: raw('siblings') })}`;
+  return sql`
+    SELECT completions.participant_id AS id, completions.${shownAtColumn} AS shown_at,
+      completions.user_id, users.display_name, completions.action_id AS subject_id, actions.title,
+      completions.id AS source_id,
+      (SELECT json_agg(siblings.method) ${sharedSiblings}) AS methods,
+      NULL AS rsvp_status
+    FROM completions
+    JOIN users ON users.id = completions.user_id
+    JOIN actions ON actions.id = completions.action_id
+    WHERE ${matchSharedCompletion(feed)} AND ${IS_ACTIVE_USER} AND ${IS_LISTED_ACTION}
+      AND NOT EXISTS (
+        SELECT ${sharedSiblings}
+          AND (siblings.${shownAtColumn}, siblings.id) < (completions.${shownAtColumn}, completions.id))`;
+}
+
+/** Selects the RSVPs that friends see, with selectCompletionActivities' columns. */
+export const RSVP_ACTIVITIES = sql`
+  SELECT rsvps.id, rsvps.created_at AS shown_at,
+    rsvps.user_id, users.display_name, rsvps.event_id AS subject_id, events.title,
+    rsvps.id AS source_id, NULL::json AS methods, rsvps.status AS rsvp_status
+  FROM rsvps
+  JOIN users ON users.id = rsvps.user_id
+  JOIN events ON events.id = rsvps.event_id
+  WHERE rsvps.status <> 'cancelled' AND ${IS_SHARED_RSVP}`;

@@ -1,0 +1,77 @@
+import { compareFeedItems } from '@townbell/common/feeds/ordering.js';
+import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
+
+import { buildActivityView } from '../activityViews.js';
+import { createAudienceIndex } from './audienceIndex.js';
+import {
+  findChangedCompletionRows,
+  findChangedRsvpRows,
+} from './changedRows.js';
+import { groupFrames, isViewingFeed, listLocalSockets } from './viewers.js';
+
+/** Per feed and frame; a little more than a phone's screen holds. */
+export const MAX_BATCH_ROW_COUNT = 12;
+
+function indexRows(rows, changes) {
+  const sourceIds = new Set(
+    changes.map(change => change.completionId ?? change.rsvpId),
+  );
+  const index = createAudienceIndex();
+  rows
+    .map(row => ({
+      activity: buildActivityView(row),
+      audience: row.audience,
+      // Otherwise an existing row gained a completion.
+      isNew: sourceIds.has(row.sourceId),
+    }))
+    .sort((left, right) => compareFeedItems(left.activity, right.activity))
+    .forEach(entry => index.addItem(entry, entry.audience));
+  return index;
+}
+
+/** With `isTruncated`, the phone gets the rows after `items` by paging. */
+function buildBatch(entries) {
+  const skippedEntries = entries.slice(MAX_BATCH_ROW_COUNT);
+  return {
+    items: entries.slice(0, MAX_BATCH_ROW_COUNT).map(entry => entry.activity),
+    isTruncated: skippedEntries.length > 0,
+    skippedCount: skippedEntries.filter(entry => entry.isNew).length,
+  };
+}
+
+async function buildFrames(context, changes) {
+  const { database } = context;
+  const [publicRows, friendRows, rsvpRows] = await Promise.all([
+    findChangedCompletionRows(database, 'community', changes),
+    findChangedCompletionRows(database, 'friends', changes),
+    findChangedRsvpRows(database, changes),
+  ]);
+  const community = indexRows(publicRows, changes);
+  const friends = indexRows([...friendRows, ...rsvpRows], changes);
+
+  const listIndexes = socket =>
+    Object.entries(
+      isViewingFeed(socket, 'community') ? { community, friends } : { friends },
+    );
+  const getKey = socket =>
+    listIndexes(socket)
+      .map(([, index]) => index.getViewerKey(socket.data.userId))
+      .join();
+
+  return groupFrames(listLocalSockets(context), getKey, socket => {
+    const batches = listIndexes(socket)
+      .map(([feed, index]) => [
+        feed,
+        buildBatch(index.listItems(socket.data.userId)),
+      ])
+      .filter(([, batch]) => batch.items.length > 0);
+    return batches.length > 0 ? Object.fromEntries(batches) : null;
+  });
+}
+
+/** Sends new and changed rows. A change is `{ completionId }`, `{ rsvpId }` or `{ authorId }`. */
+export const additionStream = {
+  eventName: SERVER_EVENTS.activityNew,
+  maxBatchSize: 5000,
+  buildFrames,
+};

@@ -1,0 +1,78 @@
+import { raw, sql } from '../../platform/database.js';
+import {
+  IS_LISTED_ACTION,
+  IS_SHARED_RSVP,
+  matchSharedCompletion,
+  RSVP_ACTIVITIES,
+  selectAudience,
+  selectCompletionActivities,
+} from '../audience.js';
+
+/** Returns the distinct values of `key` among the `changes` that have it. */
+export function collectIds(changes, key) {
+  return [...new Set(changes.map(change => change[key]).filter(Boolean))];
+}
+
+function selectRowOfChangedCompletion(feed) {
+  return sql`
+    SELECT * FROM (${selectCompletionActivities(feed)}) activities
+    WHERE user_id = changed.user_id AND subject_id = changed.action_id LIMIT 1`;
+}
+
+/**
+ * Returns the rows, with `audience`, in which `feed` shows a changed completion.
+ * A hidden completion selects nothing: resending its row would reveal its time.
+ */
+export function findChangedCompletionRows(database, feed, changes) {
+  return database.query(sql`
+    WITH changed AS (
+      SELECT user_id, action_id FROM completions
+      WHERE id = ANY(${collectIds(changes, 'completionId')}) AND ${matchSharedCompletion(feed)}
+      UNION
+      SELECT user_id, action_id FROM completions
+      WHERE user_id = ANY(${collectIds(changes, 'authorId')}) AND ${matchSharedCompletion(feed)}
+    )
+    SELECT activity.*, ${selectAudience(feed, raw('changed.user_id'))} AS audience
+    FROM changed CROSS JOIN LATERAL (${selectRowOfChangedCompletion(feed)}) activity`);
+}
+
+export function findChangedRsvpRows(database, changes) {
+  return database.query(sql`
+    SELECT activity.*, ${selectAudience('friends', raw('activity.user_id'))} AS audience
+    FROM (${RSVP_ACTIVITIES}) activity WHERE id = ANY(${collectIds(changes, 'rsvpId')})`);
+}
+
+/**
+ * Returns `{ activityId, authorId, audience }` for each row from which `feed` lost
+ * a completion, joined to what remains of that row (null columns if nothing does).
+ */
+export function findNarrowedRows(database, feed, changes) {
+  const narrowings = changes.filter(change => change.previousVisibility);
+  return database.query(sql`
+    WITH changed AS (
+      SELECT DISTINCT participant_id, user_id, action_id
+      FROM unnest(
+        ${narrowings.map(change => change.completionId)}::uuid[],
+        ${narrowings.map(change => change.previousVisibility)}::text[]
+      ) AS previous (id, visibility)
+      JOIN completions ON completions.id = previous.id
+      JOIN actions ON actions.id = completions.action_id
+      WHERE ${matchSharedCompletion(feed, { visibility: raw('previous.visibility') })}
+        AND NOT ${matchSharedCompletion(feed)} AND ${IS_LISTED_ACTION} AND user_id IS NOT NULL
+    )
+    SELECT activity.*, changed.participant_id AS activity_id, changed.user_id AS author_id,
+      ${selectAudience(feed, raw('changed.user_id'))} AS audience
+    FROM changed LEFT JOIN LATERAL (${selectRowOfChangedCompletion(feed)}) activity ON true`);
+}
+
+/** Returns `{ activityId, authorId, audience }` for cancelled RSVPs that friends saw. */
+export function findCancelledRsvps(database, changes) {
+  return database.query(sql`
+    SELECT rsvps.id AS activity_id, rsvps.user_id AS author_id,
+      ${selectAudience('friends', raw('rsvps.user_id'))} AS audience
+    FROM rsvps
+    JOIN users ON users.id = rsvps.user_id
+    JOIN events ON events.id = rsvps.event_id
+    WHERE rsvps.id = ANY(${collectIds(changes, 'rsvpId')})
+      AND rsvps.status = 'cancelled' AND ${IS_SHARED_RSVP}`);
+}

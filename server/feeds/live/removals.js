@@ -1,0 +1,140 @@
+// Each finder resolves to `{ audience, removal }` or `{ audience, staleFeed }`
+// entries. Only findRowRemovals names a row; the others are sent whether or not
+// a matching row exists, so they reveal none.
+import { ACTIVITY_FEEDS } from '@townbell/common/feeds/ordering.js';
+
+import { raw, sql } from '../../platform/database.js';
+import { buildActivityView } from '../activityViews.js';
+import {
+  IS_LISTED_ACTION,
+  IS_LISTED_EVENT,
+  selectBlockedIds,
+  selectFriendIds,
+} from '../audience.js';
+import { findAuthors } from '../authors.js';
+import { EVERYONE } from './audienceIndex.js';
+import {
+  collectIds,
+  findCancelledRsvps,
+  findNarrowedRows,
+} from './changedRows.js';
+
+function listChangedPairs(changes) {
+  return changes
+    .filter(change => change.userIds)
+    .flatMap(({ userIds: [firstId, secondId] }) => [
+      { viewerId: firstId, authorId: secondId },
+      { viewerId: secondId, authorId: firstId },
+    ]);
+}
+
+// A viewer who was befriended or unblocked after the row was hidden never saw
+// it. findRelationshipRemovals makes such a viewer reload instead.
+function excludeChangedViewers({ authorId, audience }, changes) {
+  const viewerIds = listChangedPairs(changes)
+    .filter(pair => pair.authorId === authorId)
+    .map(pair => pair.viewerId);
+  return audience.onlyUserIds
+    ? {
+        onlyUserIds: audience.onlyUserIds.filter(id => !viewerIds.includes(id)),
+      }
+    : { exceptUserIds: [...audience.exceptUserIds, ...viewerIds] };
+}
+
+async function findRowRemovals(database, changes) {
+  const buildEntries = (feed, rows) =>
+    rows.map(row => ({
+      audience: excludeChangedViewers(row, changes),
+      removal: {
+        feed,
+        match: { id: row.activityId },
+        replacement: row.id ? buildActivityView(row) : undefined,
+      },
+    }));
+  return [
+    ...buildEntries(
+      'community',
+      await findNarrowedRows(database, 'community', changes),
+    ),
+    ...buildEntries(
+      'friends',
+      await findNarrowedRows(database, 'friends', changes),
+    ),
+    ...buildEntries('friends', await findCancelledRsvps(database, changes)),
+  ];
+}
+
+async function findRelationshipRemovals(database, changes) {
+  const pairs = listChangedPairs(changes);
+  const rows = await database.query(sql`
+    SELECT viewer_id, author_id, json_build_object(
+      'community', author_id NOT IN (${selectBlockedIds(raw('viewer_id'))}),
+      'friends', author_id IN (${selectFriendIds(raw('viewer_id'))})) AS is_visible_in
+    FROM unnest(
+      ${pairs.map(pair => pair.viewerId)}::uuid[], ${pairs.map(pair => pair.authorId)}::uuid[]
+    ) AS pairs (viewer_id, author_id)`);
+  return rows.flatMap(({ viewerId, authorId, isVisibleIn }) => {
+    const audience = { onlyUserIds: [viewerId] };
+    return ACTIVITY_FEEDS.map(feed =>
+      isVisibleIn[feed]
+        ? { audience, staleFeed: feed }
+        : { audience, removal: { feed, match: { userId: authorId } } },
+    );
+  });
+}
+
+function buildAuthorRemovals(author) {
+  const match = { userId: author.userId };
+  const entries = [
+    { audience: author.friendsAudience, removal: { feed: 'friends', match } },
+  ];
+  if (author.hasPublicRows) {
+    entries.push({
+      audience: author.communityAudience,
+      removal: { feed: 'community', match },
+    });
+  }
+  return entries;
+}
+
+async function findAuthorRemovals(database, changes) {
+  const authors = await findAuthors(database, collectIds(changes, 'authorId'));
+  const erasedAuthors = changes.flatMap(change => change.erasedAuthor ?? []);
+  return [
+    ...erasedAuthors.flatMap(buildAuthorRemovals),
+    ...authors.flatMap(author =>
+      author.isSuspended
+        ? buildAuthorRemovals(author)
+        : // The default visibility, which decides for RSVPs, may have changed.
+          { audience: author.friendsAudience, staleFeed: 'friends' },
+    ),
+  ];
+}
+
+async function findSubjectRemovals(database, changes) {
+  const rows = await database.query(sql`
+    SELECT json_build_object('actionId', id) AS match FROM actions
+    WHERE id = ANY(${collectIds(changes, 'actionId')})
+      AND NOT ${IS_LISTED_ACTION} AND published_at IS NOT NULL
+    UNION ALL
+    SELECT json_build_object('eventId', id) FROM events
+    WHERE id = ANY(${collectIds(changes, 'eventId')}) AND NOT ${IS_LISTED_EVENT}`);
+  return rows.flatMap(({ match }) =>
+    (match.eventId ? ['friends'] : [...ACTIVITY_FEEDS, 'for-you']).map(
+      feed => ({
+        audience: EVERYONE,
+        removal: { feed, match },
+      }),
+    ),
+  );
+}
+
+export async function findRemovals(database, changes) {
+  const entries = await Promise.all([
+    findRowRemovals(database, changes),
+    findRelationshipRemovals(database, changes),
+    findAuthorRemovals(database, changes),
+    findSubjectRemovals(database, changes),
+  ]);
+  return entries.flat();
+}

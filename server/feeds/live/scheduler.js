@@ -1,0 +1,73 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+// Four frames a second, with a margin for uneven delivery times.
+const TURN_INTERVAL_MS = 270;
+
+/**
+ * Streams with queued changes take turns, and a turn sends each socket at most
+ * one frame. That caps a phone's frame rate over all streams together.
+ *
+ * A stream is `{ eventName, maxBatchSize, buildFrames }`, where
+ * `buildFrames(context, changes, deferChange)` resolves to `{ socketIds, payload }`
+ * frames. Turns never overlap, so a later frame describes a later database state.
+ */
+export function createFrameScheduler(context) {
+  const { io, logger } = context;
+  const queuesByStream = new Map();
+  let runningLoop = null;
+  let isStopped = false;
+
+  /** Resolves to the time at which the next turn may start. */
+  async function runTurn(stream, changes) {
+    const deferChange = change => appendChanges(stream, [change]);
+    const allFrames = await stream.buildFrames(context, changes, deferChange);
+    // Socket.IO treats an empty room list as every socket.
+    const frames = allFrames.filter(frame => frame.socketIds.length > 0);
+    const emitTime = performance.now();
+    for (const { socketIds, payload } of frames) {
+      io.local.to(socketIds).emit(stream.eventName, payload);
+    }
+    return frames.length > 0 ? emitTime + TURN_INTERVAL_MS : emitTime;
+  }
+
+  // A Map iterates in insertion order, so a stream that is queued again goes last.
+  async function runLoop() {
+    for (const [stream, queue] of queuesByStream) {
+      queuesByStream.delete(stream);
+      const changes = queue.slice(0, stream.maxBatchSize);
+      appendChanges(stream, queue.slice(stream.maxBatchSize));
+      try {
+        const nextTurnTime = await runTurn(stream, changes);
+        await sleep(Math.max(0, nextTurnTime - performance.now()));
+      } catch (error) {
+        logger.error({ error }, `Stream "${stream.eventName}" failed`);
+        appendChanges(stream, changes);
+        await sleep(TURN_INTERVAL_MS);
+      }
+    }
+    runningLoop = null;
+  }
+
+  function appendChanges(stream, changes) {
+    // A socket that connects later loads its pages after these changes.
+    if (isStopped || changes.length === 0 || io.sockets.sockets.size === 0) {
+      return;
+    }
+    const queue = queuesByStream.get(stream) ?? [];
+    queuesByStream.set(stream, queue.concat(changes));
+  }
+
+  return {
+    enqueueChanges(stream, changes) {
+      appendChanges(stream, changes);
+      if (queuesByStream.size > 0) {
+        runningLoop ??= runLoop();
+      }
+    },
+    async stop() {
+      isStopped = true;
+      queuesByStream.clear();
+      await runningLoop;
+    },
+  };
+}
