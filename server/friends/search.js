@@ -30,7 +30,8 @@ export function searchPeople(database, viewerId, query) {
   return database.query(sql`
     WITH later_word_matches AS MATERIALIZED (
       SELECT id, display_name, search_name, suspended_at FROM users
-      WHERE ${prefix} ~ '[[:alnum:]]' AND search_name LIKE '% ' || ${prefix} || '%'
+      WHERE ${prefix} ~ '[[:alnum:]]'
+        AND substring(search_name FROM ' .*') LIKE '% ' || ${prefix} || '%'
     ), matches AS (
       (SELECT id, display_name, search_name, 1 AS rank FROM users
         WHERE ${prefix} <> '' AND ${isVisible}
@@ -39,8 +40,8 @@ export function searchPeople(database, viewerId, query) {
         LIMIT ${MAX_PEOPLE_RESULT_COUNT})
       UNION ALL
       (SELECT id, display_name, search_name, 2 AS rank FROM later_word_matches
-        WHERE NOT starts_with(search_name, ${prefix}) AND ${isVisible}
-        LIMIT ${MAX_PEOPLE_RESULT_COUNT})
+        WHERE NOT starts_with(search_name, ${prefix}) AND ${isVisible})
+      LIMIT ${MAX_PEOPLE_RESULT_COUNT}
     )
     SELECT id, display_name, ${selectRelationship(viewerId)} AS relationship
     FROM matches

@@ -32,4 +32,5 @@ RETURN trim(regexp_replace(
 ALTER TABLE users ADD COLUMN search_name text COLLATE "C"
   GENERATED ALWAYS AS (normalize_person_name(display_name)) STORED;
 CREATE INDEX users_by_search_name ON users (search_name, id);
-CREATE INDEX users_by_search_name_trigrams ON users USING gin (search_name gin_trgm_ops);
+CREATE INDEX users_by_later_words ON users
+  USING gin (substring(search_name FROM ' .*') gin_trgm_ops);
