@@ -1,18 +1,41 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Lowercases and drops accents, apostrophes and periods, so that "obrien" finds "O’Brien".
+CREATE FUNCTION fold_publisher_name(name text) RETURNS text
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+  RETURN lower(regexp_replace(normalize(name, NFKD), '[\u0300-\u036f''\u2019.]', '', 'g'));
+
+-- An unverified row is an application: pending, or declined once declined_at is set.
 CREATE TABLE publishers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   type text NOT NULL CHECK (type IN ('organization', 'official')),
   name text NOT NULL,
+  search_name text NOT NULL GENERATED ALWAYS AS (fold_publisher_name(name)) STORED,
   bio text NOT NULL CHECK (char_length(bio) <= 500),
   website text,
   -- Donation domains that an admin has approved.
   domains text[] NOT NULL DEFAULT '{}',
+  -- A replacement for domains that awaits approval.
+  requested_domains text[],
   verified boolean NOT NULL DEFAULT false,
   official_id uuid REFERENCES officials,
   applicant_id uuid REFERENCES users,
+  declined_at timestamptz,
+  decline_reason text,
   follower_count integer NOT NULL DEFAULT 0 CHECK (follower_count >= 0),
   created_at timestamptz NOT NULL,
-  CONSTRAINT only_offices_link_officials CHECK (official_id IS NULL OR type = 'official')
+  CONSTRAINT only_offices_link_officials CHECK (official_id IS NULL OR type = 'official'),
+  CONSTRAINT only_applications_are_declined CHECK (declined_at IS NULL OR NOT verified)
 );
+CREATE INDEX publishers_by_name ON publishers (search_name, id) WHERE verified;
+-- Every follow updates a row, and each search would scan GIN's pending list.
+CREATE INDEX publishers_by_name_trigram ON publishers USING gin (search_name gin_trgm_ops)
+  WITH (fastupdate = off) WHERE verified;
+CREATE INDEX publishers_by_follower_count ON publishers (follower_count DESC, id) WHERE verified;
+CREATE INDEX publishers_by_official ON publishers (official_id) WHERE official_id IS NOT NULL;
+CREATE INDEX publishers_by_applicant ON publishers (applicant_id) WHERE applicant_id IS NOT NULL;
+CREATE INDEX publishers_awaiting_review ON publishers (created_at, id)
+  WHERE (NOT verified AND declined_at IS NULL) OR requested_domains IS NOT NULL;
 
 CREATE TABLE publisher_editors (
   publisher_id uuid NOT NULL REFERENCES publishers,

@@ -1,0 +1,73 @@
+import { createTextSchema, idSchema } from '@townbell/common/schemas/fields.js';
+import { MAX_PUBLISHER_NAME_LENGTH } from '@townbell/common/schemas/publishers.js';
+import { z } from 'zod';
+
+import { empty, sql } from '../platform/database.js';
+import { buildPage, parsePageQuery } from '../platform/paging.js';
+import { selectPublisherColumns } from './publisherViews.js';
+
+const SUGGESTION_COUNT = 8;
+
+const nameAndIdSchema = z.tuple([
+  createTextSchema({ max: MAX_PUBLISHER_NAME_LENGTH }),
+  idSchema,
+]);
+
+export function parseNamePageQuery(query) {
+  return parsePageQuery(query, nameAndIdSchema);
+}
+
+// Ordered by name because follower counts change between pages.
+async function listByName(database, viewerId, filter, { after, limit }) {
+  const afterFilter = after
+    ? sql`AND (search_name, id) > (fold_publisher_name(${after[0]}), ${after[1]}::uuid)`
+    : empty;
+  const rows = await database.query(sql`
+    SELECT ${selectPublisherColumns(viewerId)} FROM publishers
+    WHERE verified ${filter} ${afterFilter}
+    ORDER BY search_name, id
+    LIMIT ${limit + 1}`);
+  return buildPage(rows, limit, ({ name, id }) => [name, id]);
+}
+
+// Escapes after folding, since folding turns a full-width "％" into "%".
+function buildNameFilter(searchText) {
+  return sql`
+    AND search_name LIKE
+      '%' || regexp_replace(fold_publisher_name(${searchText}), '[%_!]', '!\\&', 'g') || '%'
+      ESCAPE '!'`;
+}
+
+/** Pages through the verified publishers whose name contains `searchText`. */
+export function searchPublishers(database, viewerId, searchText, page) {
+  const filter = searchText ? buildNameFilter(searchText) : empty;
+  return listByName(database, viewerId, filter, page);
+}
+
+export function listFollowedPublishers(database, userId, page) {
+  const filter = sql`
+    AND id = ANY(ARRAY(SELECT publisher_id FROM follows WHERE user_id = ${userId}))`;
+  return listByName(database, userId, filter, page);
+}
+
+/**
+ * Lists the offices of the user's own officials, then the most followed
+ * publishers. Followed ones stay, so that a row does not vanish once tapped.
+ */
+export function listSuggestedPublishers(database, user) {
+  return database.query(sql`
+    WITH own_offices AS (
+      SELECT publishers.id FROM officials
+      JOIN publishers ON publishers.official_id = officials.id AND publishers.verified
+      WHERE officials.active AND officials.state = ${user.state}
+        AND (officials.chamber = 'senate' OR officials.district = ${user.district})
+    ), most_followed AS (
+      SELECT id FROM publishers WHERE verified
+      ORDER BY follower_count DESC, id
+      LIMIT ${SUGGESTION_COUNT}
+    )
+    SELECT ${selectPublisherColumns(user.id)} FROM publishers
+    WHERE id = ANY(ARRAY(SELECT id FROM own_offices UNION SELECT id FROM most_followed))
+    ORDER BY id IN (SELECT id FROM own_offices) DESC, follower_count DESC, id
+    LIMIT ${SUGGESTION_COUNT}`);
+}

@@ -1,0 +1,65 @@
+import { lockActiveUser } from '../accounts/users.js';
+import { ANNOUNCEMENTS } from '../platform/announcements.js';
+import { sql } from '../platform/database.js';
+import { ApiError, requireFound } from '../platform/errors.js';
+
+// For You reads an index range per followed publisher, so the count is bounded.
+export const MAX_FOLLOW_COUNT = 500;
+
+async function recordFollowChange(context, transaction, follow, countDelta) {
+  await transaction.query(sql`
+    UPDATE publishers SET follower_count = follower_count + ${countDelta}
+    WHERE id = ${follow.publisherId}`);
+  transaction.onCommit(() =>
+    context.announcer.announce(ANNOUNCEMENTS.followChanged, follow),
+  );
+}
+
+async function requireFollowCapacity(transaction, userId) {
+  const { followCount } = await transaction.queryOne(sql`
+    SELECT count(*) AS follow_count FROM follows WHERE user_id = ${userId}`);
+  if (followCount >= MAX_FOLLOW_COUNT) {
+    throw new ApiError('conflict', {
+      message: `You can follow up to ${MAX_FOLLOW_COUNT} publishers. Unfollow one first.`,
+    });
+  }
+}
+
+/** Idempotent. Without `notify`, a new follow notifies and an existing one is kept. */
+export function followPublisher(context, userId, publisherId, notify = null) {
+  return context.database.runTransaction(async transaction => {
+    await lockActiveUser(transaction, userId);
+    const existingFollow = await transaction.queryOne(sql`
+      UPDATE follows SET notify = coalesce(${notify}, notify)
+      WHERE user_id = ${userId} AND publisher_id = ${publisherId}
+      RETURNING notify`);
+    if (existingFollow) {
+      return;
+    }
+
+    await requireFollowCapacity(transaction, userId);
+    const follow = await transaction.queryOne(sql`
+      INSERT INTO follows (user_id, publisher_id, notify, created_at)
+      SELECT ${userId}, id, ${notify ?? true}, ${context.clock.now()}
+      FROM publishers WHERE id = ${publisherId} AND verified
+      RETURNING user_id, publisher_id`);
+    await recordFollowChange(context, transaction, requireFound(follow), 1);
+  });
+}
+
+/** Deletes the follow, if it exists. The caller holds the user's row lock. */
+export async function deleteFollow(context, transaction, userId, publisherId) {
+  const follow = await transaction.queryOne(sql`
+    DELETE FROM follows WHERE user_id = ${userId} AND publisher_id = ${publisherId}
+    RETURNING user_id, publisher_id`);
+  if (follow) {
+    await recordFollowChange(context, transaction, follow, -1);
+  }
+}
+
+export function unfollowPublisher(context, userId, publisherId) {
+  return context.database.runTransaction(async transaction => {
+    await lockActiveUser(transaction, userId);
+    await deleteFollow(context, transaction, userId, publisherId);
+  });
+}
