@@ -68,7 +68,7 @@ export const actionContentSchema = z.object({
   targetOfficialIds: z
     .array(idSchema)
     .max(MAX_TARGET_COUNT, `Choose at most ${MAX_TARGET_COUNT} officials.`)
-    .transform(ids => [...new Set(ids)]),
+    .transform(ids => [...new Set(ids)].sort()),
   script: allowBlank(createTextSchema({ max: MAX_ACTION_LENGTHS.script })),
   emailSubject: allowBlank(
     createLineSchema({ max: MAX_ACTION_LENGTHS.emailSubject }),
