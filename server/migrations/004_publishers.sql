@@ -1,16 +1,19 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Lowercases and drops accents, apostrophes and periods, so that "obrien" finds "O’Brien".
-CREATE FUNCTION fold_publisher_name(name text) RETURNS text
-  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-  RETURN lower(regexp_replace(normalize(name, NFKD), '[\u0300-\u036f''\u2019.]', '', 'g'));
+-- Lower case, without accents, periods or apostrophes, and one space between
+-- words. LIKE's special characters count as spaces, so the result is a literal pattern.
+CREATE FUNCTION normalize_name(name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN trim(regexp_replace(
+  regexp_replace(lower(normalize(name, NFKD)), '[\u0300-\u036f.''\u2018\u2019]', '', 'g'),
+  '[\s,%_\\-]+', ' ', 'g'));
 
 -- An unverified row is an application: pending, or declined once declined_at is set.
 CREATE TABLE publishers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   type text NOT NULL CHECK (type IN ('organization', 'official')),
   name text NOT NULL,
-  search_name text NOT NULL GENERATED ALWAYS AS (fold_publisher_name(name)) STORED,
+  search_name text COLLATE "C" GENERATED ALWAYS AS (normalize_name(name)) STORED,
   bio text NOT NULL CHECK (char_length(bio) <= 500),
   website text,
   -- Donation domains that an admin has approved.

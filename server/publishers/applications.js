@@ -17,7 +17,7 @@ async function requireActiveOfficial(transaction, officialId) {
 
 async function requireNewApplication(transaction, userId, name) {
   const applications = await transaction.query(sql`
-    SELECT declined_at IS NULL AND search_name = fold_publisher_name(${name}) AS is_duplicate
+    SELECT declined_at IS NULL AND search_name = normalize_name(${name}) AS is_duplicate
     FROM publishers WHERE applicant_id = ${userId} AND NOT verified`);
   if (applications.some(application => application.isDuplicate)) {
     throw new ApiError('conflict', {

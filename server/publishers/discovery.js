@@ -20,7 +20,7 @@ export function parseNamePageQuery(query) {
 // Ordered by name because follower counts change between pages.
 async function listByName(database, viewerId, filter, { after, limit }) {
   const afterFilter = after
-    ? sql`AND (search_name, id) > (fold_publisher_name(${after[0]}), ${after[1]}::uuid)`
+    ? sql`AND (search_name, id) > (normalize_name(${after[0]}), ${after[1]}::uuid)`
     : empty;
   const rows = await database.query(sql`
     SELECT ${selectPublisherColumns(viewerId)} FROM publishers
@@ -30,17 +30,13 @@ async function listByName(database, viewerId, filter, { after, limit }) {
   return buildPage(rows, limit, ({ name, id }) => [name, id]);
 }
 
-// Escapes after folding, since folding turns a full-width "％" into "%".
-function buildNameFilter(searchText) {
-  return sql`
-    AND search_name LIKE
-      '%' || regexp_replace(fold_publisher_name(${searchText}), '[%_!]', '!\\&', 'g') || '%'
-      ESCAPE '!'`;
-}
-
 /** Pages through the verified publishers whose name contains `searchText`. */
 export function searchPublishers(database, viewerId, searchText, page) {
-  const filter = searchText ? buildNameFilter(searchText) : empty;
+  // normalize_name removes LIKE's special characters.
+  const filter = searchText
+    ? sql`AND search_name LIKE '%' || normalize_name(${searchText}) || '%'
+        AND normalize_name(${searchText}) <> ''`
+    : empty;
   return listByName(database, viewerId, filter, page);
 }
 
