@@ -32,3 +32,11 @@ export async function getDirectoryStatus({ database, clock }) {
     isStale: status.asOf !== null && status.asOf < startDate,
   };
 }
+
+/** Records that the imported files of `kinds` describe the date `asOf`. */
+export async function saveSourceDates(transaction, kinds, asOf) {
+  await transaction.query(sql`
+    INSERT INTO directory_sources (kind, as_of)
+    SELECT unnest(${kinds}::text[]), ${asOf}
+    ON CONFLICT (kind) DO UPDATE SET as_of = excluded.as_of`);
+}
