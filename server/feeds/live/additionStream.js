@@ -1,3 +1,4 @@
+import { MAX_BATCH_ROW_COUNT } from '@townbell/common/feeds/feedWindow.js';
 import { compareFeedItems } from '@townbell/common/feeds/ordering.js';
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
@@ -8,9 +9,6 @@ import {
   findChangedRsvpRows,
 } from './changedRows.js';
 import { groupFrames, isViewingFeed, listLocalSockets } from './viewers.js';
-
-/** Per feed and frame; a little more than a phone's screen holds. */
-export const MAX_BATCH_ROW_COUNT = 12;
 
 function indexRows(rows, changes) {
   const sourceIds = new Set(
