@@ -36,7 +36,7 @@ export async function listPeople(
   { limit, after },
 ) {
   const afterCursor = after
-    ? sql`AND (search_name, id) > (normalize_person_name(${after[0]}), ${after[1]})`
+    ? sql`AND (search_name, id) > (normalize_name(${after[0]}), ${after[1]})`
     : empty;
   const rows = await database.query(sql`
     SELECT id, display_name, ${relationship}::text AS relationship FROM users

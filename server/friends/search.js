@@ -21,7 +21,7 @@ function selectRelationship(viewerId) {
  * that does. Neither part sorts all of its matches, so common names stay fast.
  */
 export function searchPeople(database, viewerId, query) {
-  const prefix = sql`normalize_person_name(${query})`;
+  const prefix = sql`normalize_name(${query})`;
   const isVisible = sql`
     id <> ${viewerId} AND suspended_at IS NULL AND NOT ${matchBlock(viewerId, sql`id`)}`;
   // MATERIALIZED hides the LIMIT from the planner, which would otherwise choose
