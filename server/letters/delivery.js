@@ -1,0 +1,90 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import DataLoader from 'dataloader';
+
+import { sql } from '../platform/database.js';
+import { recordAcceptances, recordRefusal } from './attempts.js';
+
+const BATCH_DELAY_MS = 10;
+const RECORD_RETRY_DELAY_MS = 500;
+
+const BATCH_OPTIONS = {
+  cache: false,
+  batchScheduleFn: runBatch => setTimeout(runBatch, BATCH_DELAY_MS),
+};
+
+const batchersByContext = new WeakMap();
+
+async function findQueuedMessages(database, messageIds) {
+  const messages = await database.query(sql`
+    SELECT messages.id, completion_id, user_id, channel, to_address, sender_name,
+      subject, body, attempts, messages.created_at,
+      (SELECT email FROM users WHERE id = user_id) AS reply_to,
+      (SELECT json_build_object('name', name, 'lastName', last_name, 'chamber', chamber, 'state', state)
+        FROM officials WHERE id = to_official_id) AS recipient
+    FROM outbound_messages messages
+    WHERE messages.id = ANY(${messageIds}) AND status = 'queued'`);
+  return messageIds.map(id => messages.find(message => message.id === id));
+}
+
+// Failing the job instead would run it again and send the letter twice.
+async function retryUntilRecorded({ logger }, recordAttempt) {
+  while (true) {
+    try {
+      return await recordAttempt();
+    } catch (error) {
+      logger.error({ error }, 'Recording a letter attempt failed; retrying');
+      await sleep(RECORD_RETRY_DELAY_MS);
+    }
+  }
+}
+
+function createBatchers(context) {
+  return {
+    queuedMessages: new DataLoader(
+      messageIds => findQueuedMessages(context.database, messageIds),
+      BATCH_OPTIONS,
+    ),
+    acceptances: new DataLoader(async messageIds => {
+      await retryUntilRecorded(context, () =>
+        recordAcceptances(context, messageIds),
+      );
+      return messageIds;
+    }, BATCH_OPTIONS),
+  };
+}
+
+/** Concurrent jobs share one read and one commit. */
+function getBatchers(context) {
+  if (!batchersByContext.has(context)) {
+    batchersByContext.set(context, createBatchers(context));
+  }
+  return batchersByContext.get(context);
+}
+
+/** The job that makes one attempt to send a message. */
+export async function sendLetter(context, { messageId, attempts }) {
+  const { queuedMessages, acceptances } = getBatchers(context);
+  const message = await queuedMessages.load(messageId);
+  if (message?.attempts !== attempts) {
+    return;
+  }
+  try {
+    await context.messageSender.send(message.channel, message.toAddress, {
+      messageId,
+      senderName: message.senderName,
+      replyTo: message.replyTo,
+      subject: message.subject,
+      text: message.body,
+      recipient: message.recipient,
+      date: message.createdAt,
+    });
+  } catch (error) {
+    context.logger.warn({ error }, 'MessageSender refused a letter');
+    await retryUntilRecorded(context, () =>
+      recordRefusal(context, message, error),
+    );
+    return;
+  }
+  await acceptances.load(messageId);
+}
