@@ -1,1 +1,3 @@
-export default {};
+import { registerModerationRoutes } from './routes.js';
+
+export default { registerRoutes: registerModerationRoutes };
