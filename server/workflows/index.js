@@ -1,1 +1,3 @@
-export default {};
+import { registerWorkflowRoutes } from './routes.js';
+
+export default { registerRoutes: registerWorkflowRoutes };
