@@ -4,6 +4,7 @@ import { ACTIVITY_FEEDS } from '@townbell/common/feeds/ordering.js';
 import { CLIENT_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { connectSocket } from './socketClient.js';
+import { waitUntil } from './waitUntil.js';
 
 async function fetchFeedPage(user, feed, query) {
   const { body } = await user.get(`/v1/feeds/${feed}`).query(query).expect(200);
@@ -68,6 +69,8 @@ export async function openLiveFeeds(server, user) {
     ACTIVITY_FEEDS.map(feed => [feed, trackFeed(user, socket, feed)]),
   );
 
+  const listItems = feed => trackers.get(feed).listItems();
+
   async function resyncFeeds() {
     await sendSubscriptions(socket, { feeds: ['community'] });
     await Promise.all([...trackers.values()].map(feed => feed.reloadFeed()));
@@ -76,7 +79,16 @@ export async function openLiveFeeds(server, user) {
   await resyncFeeds();
   return {
     socket,
-    listItems: feed => trackers.get(feed).listItems(),
+    listItems,
+    /** Resolves to the items once they equal `expectedItems`, or at the timeout. */
+    async waitForItems(feed, expectedItems) {
+      const expectedJson = JSON.stringify(expectedItems);
+      // The caller's assertion shows the difference, so a timeout is not thrown.
+      await waitUntil(
+        async () => JSON.stringify(await listItems(feed)) === expectedJson,
+      ).catch(() => {});
+      return listItems(feed);
+    },
     reconnect() {
       socket.connect();
       return resyncFeeds();

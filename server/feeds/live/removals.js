@@ -88,7 +88,7 @@ function buildAuthorRemovals(author) {
   const entries = [
     { audience: author.friendsAudience, removal: { feed: 'friends', match } },
   ];
-  if (author.hasPublicRows) {
+  if (author.wasInCommunity) {
     entries.push({
       audience: author.communityAudience,
       removal: { feed: 'community', match },

@@ -1,0 +1,170 @@
+import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
+
+import { sendSubscriptions } from '../../support/feedClient.js';
+import { createEvent, sendRsvp } from '../../support/fixtures/events.js';
+import { createBlock } from '../../support/fixtures/friendships.js';
+import { createUser } from '../../support/fixtures/users.js';
+import { setUpTestServer } from '../../support/testServer.js';
+import {
+  changeVisibility,
+  moderateTarget,
+  setUpFeedScenario,
+  waitForActivity,
+  waitForRemoval,
+} from './scenario.js';
+
+const NO_FRAMES = { activities: [], removals: [] };
+
+const server = setUpTestServer();
+const scenario = setUpFeedScenario(server);
+
+describe('no frame reaches', () => {
+  test('a stranger for a friends-only row, even when it is narrowed', async () => {
+    const viewer = await scenario.openViewer(scenario.stranger);
+
+    const completion = await scenario.signPetition('friends');
+    await changeVisibility(scenario.author, completion, 'private');
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a stranger when the author of a friends-only row is deleted', async () => {
+    await scenario.signPetition('friends');
+    const viewer = await scenario.openViewer(scenario.stranger);
+
+    await scenario.author.delete('/v1/me').expect(204);
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a blocked viewer for a public row or its removal', async () => {
+    await createBlock(server, scenario.author, scenario.stranger);
+    const viewer = await scenario.openViewer(scenario.stranger);
+
+    const completion = await scenario.signPetition('public');
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+    await changeVisibility(scenario.author, completion, 'private');
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('anyone when a private call joins a public row', async () => {
+    const viewer = await scenario.openViewer(scenario.friend);
+    await scenario.contactOfficial(0, { visibility: 'public' });
+    await scenario.takeFrames(viewer);
+
+    await scenario.contactOfficial(1, { visibility: 'private' });
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('anyone for a letter that is narrowed before it is sent', async () => {
+    const viewer = await scenario.openViewer(scenario.friend);
+
+    const letter = await scenario.contactOfficial(0, {
+      method: 'fax',
+      outcome: 'queued',
+    });
+    await changeVisibility(scenario.author, letter, 'private');
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a friend for the cancelled RSVP of a private user', async () => {
+    await scenario.author.patch('/v1/me', { visibilityDefault: 'private' });
+    const event = await createEvent(server, scenario.publisher);
+    const viewer = await scenario.openViewer(scenario.friend);
+
+    await sendRsvp(scenario.author, event, 'going');
+    await sendRsvp(scenario.author, event, 'cancelled');
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a stranger who has left Community for a new public row', async () => {
+    const viewer = await scenario.openViewer(scenario.stranger);
+    await sendSubscriptions(viewer.socket, { feeds: ['for-you'] });
+
+    await scenario.signPetition('public');
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+});
+
+const HIDING_STEPS = {
+  narrowing: ({ author }, completion) =>
+    changeVisibility(author, completion, 'private'),
+  blocking: ({ author, friend }) => author.put(`/v1/blocks/${friend.id}`),
+  unfriending: ({ author, friend }) =>
+    author.delete(`/v1/friends/${friend.id}`),
+  'deleting the account': ({ author }) => author.delete('/v1/me'),
+  'suspending the author': ({ author }) =>
+    moderateTarget(
+      server,
+      { targetType: 'user', targetId: author.id },
+      'suspend',
+    ),
+  'removing the action': ({ action }) =>
+    moderateTarget(
+      server,
+      { targetType: 'action', targetId: action.id },
+      'remove',
+    ),
+};
+
+test.each([
+  ...Object.keys(HIDING_STEPS).map(stepName => [stepName, 'friends']),
+  ...Object.keys(HIDING_STEPS)
+    .filter(stepName => stepName !== 'unfriending')
+    .map(stepName => [stepName, 'community']),
+])('%s takes the row off an open %s feed', async (stepName, feed) => {
+  const viewer = await scenario.openViewer(scenario.friend);
+  const completion = await scenario.signPetition('public');
+  const row = await waitForActivity(
+    viewer,
+    feed,
+    item => item.userId === scenario.author.id,
+  );
+  expect(await viewer.listItems(feed)).toContainEqual(row);
+
+  await HIDING_STEPS[stepName](scenario, completion);
+  await waitForRemoval(viewer, removal => removal.feed === feed);
+
+  expect(await viewer.listItems(feed)).not.toContainEqual(row);
+});
+
+test('narrowing one of two calls leaves a row with one call', async () => {
+  const firstCall = await scenario.contactOfficial(0);
+  await scenario.contactOfficial(1);
+  const viewer = await scenario.openViewer(scenario.stranger);
+
+  await changeVisibility(scenario.author, firstCall, 'friends');
+  const { items } = await waitForRemoval(viewer);
+
+  expect(items[0].replacement.methodCounts).toEqual({ call: 1 });
+});
+
+test('a burst is sent as bounded frames that account for every row', async () => {
+  const users = await Promise.all(
+    Array.from({ length: 60 }, () => createUser(server)),
+  );
+  const viewer = await scenario.openViewer(scenario.stranger);
+  const batches = [];
+  viewer.socket.on(SERVER_EVENTS.activityNew, ({ community }) => {
+    if (community) {
+      batches.push(community);
+    }
+  });
+
+  await Promise.all(users.map(user => scenario.signPetition('public', user)));
+  await scenario.takeFrames(viewer);
+
+  expect(
+    Math.max(...batches.map(batch => batch.items.length)),
+  ).toBeLessThanOrEqual(12);
+  expect(
+    batches.reduce(
+      (total, batch) => total + batch.items.length + batch.skippedCount,
+      0,
+    ),
+  ).toBe(60);
+});
