@@ -1,0 +1,13 @@
+import { api } from './client';
+
+export function requestSignInCode(email) {
+  return api.post('/v1/auth/code', { email });
+}
+
+export function createToken({ email, code }) {
+  return api.post('/v1/auth/token', { email, code });
+}
+
+export function revokeToken() {
+  return api.delete('/v1/auth/token');
+}

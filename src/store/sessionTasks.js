@@ -1,0 +1,18 @@
+import { startQueryCache } from './cache';
+import { startCounterListener } from './counters';
+import { startReachabilityMonitor } from './reachability';
+import { startSocketManager } from './socketManager';
+import { startSubscriptionSender } from './subscriptions';
+
+/**
+ * Tasks that run while a user is signed in, with or without a screen. Each takes
+ * the runtime and returns the functions that stop it. The socket starts last,
+ * once its listeners are in place.
+ */
+export const SESSION_TASKS = [
+  startQueryCache,
+  startReachabilityMonitor,
+  startCounterListener,
+  startSubscriptionSender,
+  startSocketManager,
+];
