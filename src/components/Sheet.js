@@ -1,0 +1,83 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+// The library's own handle and background are announced as sliders.
+const Handle = () => {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
+};
+
+const Background = ({ style }) => {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: colors.surface }]}
+    />
+  );
+};
+
+/** A bottom sheet, open while it is mounted. Keep text fields on screens instead. */
+const Sheet = ({ title, onClose, children }) => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
+      <GestureHandlerRootView
+        style={[styles.root, { backgroundColor: colors.backdrop }]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          style={styles.root}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={onClose}>
+          <BottomSheetScrollView>
+            <View
+              style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+              <Text role="heading" variant="headlineSmall">
+                {title}
+              </Text>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  background: {
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    marginVertical: 12,
+    opacity: 0.5,
+  },
+  content: { gap: 12, paddingHorizontal: 20, paddingTop: 8 },
+});
+
+export default Sheet;
