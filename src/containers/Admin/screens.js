@@ -1,0 +1,3 @@
+import AdminConsole from './AdminConsole';
+
+export default [{ name: 'AdminConsole', component: AdminConsole }];
