@@ -16,7 +16,7 @@ function createRefusal() {
  * `recipients` and, for sign-in mail, `code`. Set `isRefusingLetters` to refuse
  * everything but sign-in codes.
  */
-export async function startMailbox() {
+export async function startMailbox({ onMessage } = {}) {
   const mailbox = { messages: [], isRefusingLetters: false };
 
   async function receiveMessage(stream, session) {
@@ -27,6 +27,7 @@ export async function startMailbox() {
     }
     const recipients = session.envelope.rcptTo.map(({ address }) => address);
     mailbox.messages.push({ ...mail, recipients, code });
+    await onMessage?.();
   }
 
   const smtpServer = new SMTPServer({

@@ -1,0 +1,58 @@
+import {
+  configureNetworkCheck,
+  subscribeToNetwork,
+} from '../../../src/device/network';
+import BrowserView from './BrowserView';
+import {
+  appStateAtom,
+  clipboardAtom,
+  externalAppAtom,
+  isPageHiddenAtom,
+  systemStore,
+} from './systemState';
+
+function describeExternalApp(url) {
+  const { protocol, hostname, searchParams } = new URL(url);
+  if (protocol === 'tel:') {
+    return { name: 'Dialer', text: url };
+  }
+  if (hostname === 'x.com' && searchParams.has('text')) {
+    return { name: 'Tweet composer', text: searchParams.get('text') };
+  }
+  return { name: 'Browser', text: url };
+}
+
+// A link arrives as the page's hash: phone.html#townbell://actions/<id>.
+function subscribeToLinks(listener) {
+  function deliverLink() {
+    const link = location.hash.slice(1);
+    history.replaceState(null, '', location.pathname + location.search);
+    listener(link);
+  }
+  deliverLink();
+  addEventListener('hashchange', deliverLink);
+  return () => removeEventListener('hashchange', deliverLink);
+}
+
+/** Builds the device service for a browser page. */
+export function createPreviewDevice() {
+  configureNetworkCheck(location.origin);
+  addEventListener('pagehide', () => systemStore.set(isPageHiddenAtom, true));
+  addEventListener('pageshow', () => systemStore.set(isPageHiddenAtom, false));
+  const getAppState = () => systemStore.get(appStateAtom);
+
+  return {
+    BrowserView,
+    copyText: text => systemStore.set(clipboardAtom, text),
+    getAppState,
+    hideSplash() {},
+    openUrl: async url =>
+      systemStore.set(externalAppAtom, describeExternalApp(url)),
+    shareText: async ({ message }) =>
+      systemStore.set(externalAppAtom, { name: 'Share sheet', text: message }),
+    subscribeToAppState: listener =>
+      systemStore.sub(appStateAtom, () => listener(getAppState())),
+    subscribeToLinks,
+    subscribeToNetwork,
+  };
+}
