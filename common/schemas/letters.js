@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { findFaxTextError } from '../faxText.js';
 import {
   MAX_LETTER_LENGTH,
   MAX_LETTERS_PER_HOUR,
@@ -27,6 +28,13 @@ const bodySchema = createTextSchema({
   max: MAX_LETTER_LENGTH,
   requiredMessage: 'Write your letter.',
 });
+
+function refinePrintable(text, refinement) {
+  const message = findFaxTextError(text);
+  if (message) {
+    refinement.addIssue({ code: 'custom', message });
+  }
+}
 
 const RECIPIENTS_MESSAGE = 'Choose at least one official.';
 
@@ -56,11 +64,15 @@ export const letterSchema = z.discriminatedUnion(
     z.object({
       ...sharedFields,
       method: z.literal('fax'),
-      subject: allowBlank(subjectSchema).optional(),
-      body: bodySchema.refine(
-        text => text.split('\n').length <= MAX_FAX_LINE_COUNT,
-        `Keep a fax to ${MAX_FAX_LINE_COUNT} lines.`,
-      ),
+      subject: allowBlank(
+        subjectSchema.superRefine(refinePrintable),
+      ).optional(),
+      body: bodySchema
+        .superRefine(refinePrintable)
+        .refine(
+          text => text.split('\n').length <= MAX_FAX_LINE_COUNT,
+          `Keep a fax to ${MAX_FAX_LINE_COUNT} lines.`,
+        ),
     }),
   ],
   'Choose email or fax.',

@@ -1,9 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 
+import { normalizeForPrint } from '@townbell/common/faxText.js';
 import { formatPhoneNumber } from '@townbell/common/officials.js';
 import PDFDocument from 'pdfkit';
 
-import { FAX_FONTS, normalizeForPrint } from './faxFonts.js';
+import { FAX_FONTS } from './faxFonts.js';
 
 // In points. Pure black and 12-point type stay legible at fax resolution.
 const MARGIN = 72;

@@ -72,7 +72,9 @@ test("a fax names an unprintable character in the sender's name", async () => {
 
   const response = await postTo([scenario.okafor], { method: 'fax' });
 
-  expect(response.body.error.fields.displayName).toContain('“王” in your name');
+  expect(response.body.error.fields.displayName).toContain(
+    '“王”. Change your name',
+  );
 });
 
 test.each([

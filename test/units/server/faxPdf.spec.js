@@ -1,10 +1,10 @@
+import {
+  findUnprintableText,
+  normalizeForPrint,
+} from '@townbell/common/faxText.js';
 import fc from 'fast-check';
 
-import {
-  FAX_FONTS,
-  findUnprintableCharacters,
-  normalizeForPrint,
-} from '../../../server/letters/faxFonts.js';
+import { FAX_FONTS } from '../../../server/letters/faxFonts.js';
 import { renderFaxPdf } from '../../../server/letters/faxPdf.js';
 import { readPdfPages } from '../../support/pdf.js';
 
@@ -45,17 +45,34 @@ test('a long letter keeps every word across its pages', async () => {
   expect(pages.join(' ').match(/word\d+/g)).toEqual(words);
 });
 
-test('both font weights cover the same characters', () => {
-  expect(FAX_FONTS.bold.characterSet).toEqual(FAX_FONTS.regular.characterSet);
-});
+test.each(Object.keys(FAX_FONTS))(
+  'a character is accepted exactly when the %s font can print it',
+  fontName => {
+    const hasGlyph = character =>
+      character === '\n' ||
+      FAX_FONTS[fontName].hasGlyphForCodePoint(character.codePointAt(0));
+    const characters = Array.from({ length: 0x10000 - 0x20 }, (_, index) =>
+      String.fromCodePoint(0x20 + index),
+    );
+
+    const mismatches = characters.filter(
+      character =>
+        (findUnprintableText(character).length === 0) !==
+        [...normalizeForPrint(character)].every(hasGlyph),
+    );
+
+    expect(mismatches).toEqual([]);
+  },
+);
 
 test.each([
   ['Nguyễn, Zhǎng, Kaʻahumanu, Łukasz', []],
   ['Nguyễn'.normalize('NFD'), []],
   ['“5\u202fpm”\t— non\u2011stop\u200b', []],
+  ['Townbell™\ufe0f', []],
   ['Go 👨‍👩‍👧 王 王', ['👨‍👩‍👧', '王']],
-])('findUnprintableCharacters(%j) returns %j', (text, expected) => {
-  expect(findUnprintableCharacters(text)).toEqual(expected);
+])('findUnprintableText(%j) returns %j', (text, expected) => {
+  expect(findUnprintableText(text)).toEqual(expected);
 });
 
 test('text with no reported character has a glyph for everything', () => {
@@ -68,7 +85,7 @@ test('text with no reported character has a glyph for everything', () => {
 
   fc.assert(
     fc.property(fc.string({ unit: character, maxLength: 4 }), text => {
-      fc.pre(findUnprintableCharacters(text).length === 0);
+      fc.pre(findUnprintableText(text).length === 0);
       const { glyphs } = FAX_FONTS.regular.layout(normalizeForPrint(text));
       expect(glyphs.map(glyph => glyph.id)).not.toContain(MISSING_GLYPH_ID);
     }),
