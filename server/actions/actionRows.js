@@ -34,7 +34,7 @@ export function updateContent(transaction, action) {
 
 /**
  * Locks the action for one of its editors and returns it with `state` as of now.
- * FOR UPDATE also waits for completions in progress, which hold a key lock.
+ * FOR UPDATE also waits for completions in progress, which hold a share lock.
  */
 export async function lockOwnAction({ clock }, transaction, userId, actionId) {
   const owner = await transaction.queryOne(

@@ -31,8 +31,9 @@ CREATE TABLE publishers (
   CONSTRAINT only_applications_are_declined CHECK (declined_at IS NULL OR NOT verified)
 );
 CREATE INDEX publishers_by_name ON publishers (search_name, id) WHERE verified;
--- Every follow updates a row, and each search would scan GIN's pending list.
-CREATE INDEX publishers_by_name_trigram ON publishers USING gin (search_name gin_trgm_ops)
+-- The leading space lets one pattern match the start of any word. fastupdate is
+-- off because every follow updates a row, and each search would scan the pending list.
+CREATE INDEX publishers_by_name_trigram ON publishers USING gin ((' ' || search_name) gin_trgm_ops)
   WITH (fastupdate = off) WHERE verified;
 CREATE INDEX publishers_by_follower_count ON publishers (follower_count DESC, id) WHERE verified;
 CREATE INDEX publishers_by_official ON publishers (official_id) WHERE official_id IS NOT NULL;

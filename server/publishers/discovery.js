@@ -3,10 +3,15 @@ import { MAX_PUBLISHER_NAME_LENGTH } from '@townbell/common/schemas/publishers.j
 import { z } from 'zod';
 
 import { empty, sql } from '../platform/database.js';
-import { buildPage, parsePageQuery } from '../platform/paging.js';
+import {
+  buildPage,
+  buildSinglePage,
+  parsePageQuery,
+} from '../platform/paging.js';
 import { selectPublisherColumns } from './publisherViews.js';
 
 const SUGGESTION_COUNT = 8;
+const TRIGRAM_LENGTH = 3;
 
 const nameAndIdSchema = z.tuple([
   createTextSchema({ max: MAX_PUBLISHER_NAME_LENGTH }),
@@ -30,13 +35,23 @@ async function listByName(database, viewerId, filter, { after, limit }) {
   return buildPage(rows, limit, ({ name, id }) => [name, id]);
 }
 
-/** Pages through the verified publishers whose name contains `searchText`. */
-export function searchPublishers(database, viewerId, searchText, page) {
-  // normalize_name removes LIKE's special characters.
-  const filter = searchText
-    ? sql`AND search_name LIKE '%' || normalize_name(${searchText}) || '%'
-        AND normalize_name(${searchText}) <> ''`
-    : empty;
+/**
+ * Pages through the verified publishers whose name contains `searchText`. Text
+ * shorter than a trigram matches only the start of a word, which is indexed.
+ */
+export async function searchPublishers(database, viewerId, searchText, page) {
+  if (searchText === '') {
+    return listByName(database, viewerId, empty, page);
+  }
+  // normalize_name also removes LIKE's special characters.
+  const { term } = await database.queryOne(
+    sql`SELECT normalize_name(${searchText}) AS term`,
+  );
+  if (term === '') {
+    return buildSinglePage([]);
+  }
+  const pattern = term.length < TRIGRAM_LENGTH ? `% ${term}%` : `%${term}%`;
+  const filter = sql`AND ' ' || search_name LIKE ${pattern}`;
   return listByName(database, viewerId, filter, page);
 }
 
