@@ -1,5 +1,6 @@
 import { startQueryCache } from './cache';
 import { startCounterListener } from './counters';
+import { startFriendsListener } from './friends';
 import { startReachabilityMonitor } from './reachability';
 import { startSocketManager } from './socketManager';
 import { startSubscriptionSender } from './subscriptions';
@@ -13,6 +14,7 @@ export const SESSION_TASKS = [
   startQueryCache,
   startReachabilityMonitor,
   startCounterListener,
+  startFriendsListener,
   startSubscriptionSender,
   startSocketManager,
 ];
