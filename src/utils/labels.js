@@ -38,3 +38,8 @@ export const VISIBILITY_LABELS = {
     description: 'Only you can see it. It still counts in the total.',
   },
 };
+
+export const PUBLISHER_TYPE_LABELS = {
+  organization: 'Organization',
+  official: 'Official’s office',
+};
