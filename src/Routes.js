@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import ConfirmationDialog from './components/ConfirmationDialog';
 import PendingLinkOpener from './components/PendingLinkOpener';
 import actionScreens from './containers/Action/screens';
+import SharePrompt from './containers/Action/SharePrompt';
 import addressScreens from './containers/Address/screens';
 import adminScreens from './containers/Admin/screens';
 import consoleScreens from './containers/Console/screens';
@@ -64,6 +65,7 @@ const Routes = () => {
         screens={user.isOnboarded ? MAIN_SCREENS : onboardingScreens}
       />
       {user.isOnboarded && <PendingLinkOpener screens={MAIN_SCREENS} />}
+      <SharePrompt />
       <ConfirmationDialog />
     </Fragment>
   );

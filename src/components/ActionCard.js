@@ -4,6 +4,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { useOwnCompletions } from '../store/completions';
+import { isAttempt } from '../utils/completions';
 import { METHOD_LABELS } from '../utils/labels';
 import ActionCount from './ActionCount';
 import Card from './Card';
@@ -35,10 +37,9 @@ const MethodIcons = ({ methods }) => {
   );
 };
 
-const ParticipationPill = ({ completions }) => {
-  const completion = completions.find(
-    ({ outcome }) => outcome !== 'no_answer' && outcome !== 'failed',
-  );
+const ParticipationPill = ({ action }) => {
+  const completions = useOwnCompletions(action);
+  const completion = completions.findLast(other => !isAttempt(other));
   if (completion) {
     return (
       <Pill
@@ -68,7 +69,7 @@ const ActionCard = ({ action }) => {
       </View>
       <View style={styles.line}>
         <ActionCount action={action} />
-        <ParticipationPill completions={action.myCompletions} />
+        <ParticipationPill action={action} />
       </View>
     </Card>
   );

@@ -17,7 +17,7 @@ function shouldDehydrateQuery({ meta, state }) {
 }
 
 function keepFirstPage(data) {
-  return data.pages
+  return data?.pages
     ? {
         ...data,
         pages: data.pages.slice(0, 1),

@@ -1,4 +1,6 @@
+import { startActionListener } from './actions';
 import { startQueryCache } from './cache';
+import { startCompletionSync } from './completionSync';
 import { startCounterListener } from './counters';
 import { startFriendsListener } from './friends';
 import { startReachabilityMonitor } from './reachability';
@@ -13,6 +15,8 @@ import { startSubscriptionSender } from './subscriptions';
 export const SESSION_TASKS = [
   startQueryCache,
   startReachabilityMonitor,
+  startActionListener,
+  startCompletionSync,
   startCounterListener,
   startFriendsListener,
   startSubscriptionSender,
