@@ -1,1 +1,11 @@
-export default [];
+import Discover from './Discover';
+import PublisherProfile from './PublisherProfile';
+
+export default [
+  { name: 'Discover', component: Discover, path: 'discover' },
+  {
+    name: 'Publisher',
+    component: PublisherProfile,
+    path: 'publishers/:publisherId',
+  },
+];

@@ -1,0 +1,60 @@
+import { declineSchema } from '@townbell/common/schemas/publishers.js';
+import { Text } from 'react-native-paper';
+
+import Button from '../../components/Button';
+import FormError from '../../components/forms/FormError';
+import TextField from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { useIsOffline } from '../../store/reachability';
+import { useToast } from '../../store/toast';
+import { useDeclineApplication } from '../../store/verification';
+
+const DeclineApplication = ({ navigation, route }) => {
+  const { publisherId, publisherName } = route.params;
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const declineMutation = useDeclineApplication(publisherId);
+  const form = useSchemaForm({
+    schema: declineSchema,
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await declineMutation.mutateAsync(reason);
+      showToast({ message: 'Application declined' });
+      navigation.popTo('AdminVerification');
+    },
+  });
+  useDiscardGuard(form);
+
+  return (
+    <Screen
+      title="Decline application"
+      footer={
+        <Button
+          variant="danger"
+          disabled={isOffline}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.submitForm}>
+          Decline application
+        </Button>
+      }>
+      <ScrollContent>
+        <Text variant="bodyLarge">
+          {publisherName} won't be verified. The applicant can apply again.
+        </Text>
+        <TextField
+          multiline
+          control={form.control}
+          name="reason"
+          label="Reason (optional)"
+          hint="The applicant sees this. Say what would need to change."
+        />
+        <FormError control={form.control} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default DeclineApplication;
