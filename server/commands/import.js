@@ -1,8 +1,8 @@
+import { getWashingtonDate } from '@townbell/common/calls.js';
 import { DAY_MS } from '@townbell/common/constants.js';
 import { z } from 'zod';
 
 import { readDirectoryFiles } from '../directory/import/files.js';
-import { getWashingtonDate } from '../directory/status.js';
 import { systemClock } from '../platform/clock.js';
 import { OperatorError } from '../platform/errors.js';
 import { importDirectory } from '../workflows/directoryImport.js';

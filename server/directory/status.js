@@ -1,23 +1,16 @@
-import { sql } from '../platform/database.js';
+import { getWashingtonDate } from '@townbell/common/calls.js';
 
-const FIRST_CONGRESS_YEAR = 1789;
+import { sql } from '../platform/database.js';
 
 /** The directory is as old as its oldest file; null before the first import. */
 export const DIRECTORY_DATE = sql`(SELECT min(as_of) FROM directory_sources)`;
 
-/** Returns the date in Washington at `instant`, as YYYY-MM-DD. */
-export function getWashingtonDate(instant) {
-  // Sweden's date format is ISO 8601.
-  return instant.toLocaleDateString('sv-SE', { timeZone: 'America/New_York' });
-}
-
-/** Returns `{ number, startDate }`. A Congress begins on January 3 of odd years. */
-export function getCongress(date) {
+/** A Congress begins on January 3 of each odd year. Dates are YYYY-MM-DD. */
+export function getCongressStartDate(date) {
   const year = Number(date.slice(0, 4));
-  const sessionYear = date < `${year}-01-03` ? year - 1 : year;
-  const number = Math.floor((sessionYear - FIRST_CONGRESS_YEAR) / 2) + 1;
-  const startYear = FIRST_CONGRESS_YEAR + (number - 1) * 2;
-  return { number, startDate: `${startYear}-01-03` };
+  const oddYear = year % 2 === 1 ? year : year - 1;
+  const startYear = date < `${oddYear}-01-03` ? oddYear - 2 : oddYear;
+  return `${startYear}-01-03`;
 }
 
 export async function getDirectoryStatus({ database, clock }) {
@@ -25,7 +18,7 @@ export async function getDirectoryStatus({ database, clock }) {
     SELECT ${DIRECTORY_DATE} AS as_of,
       (SELECT count(*) FROM officials WHERE active) AS official_count,
       (SELECT count(*) FROM (SELECT DISTINCT zip FROM district_zips) AS zips) AS zip_count`);
-  const { startDate } = getCongress(getWashingtonDate(clock.now()));
+  const startDate = getCongressStartDate(getWashingtonDate(clock.now()));
   return {
     ...status,
     congressStartDate: startDate,

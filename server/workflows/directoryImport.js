@@ -1,3 +1,4 @@
+import { getWashingtonDate } from '@townbell/common/calls.js';
 import { formatCount } from '@townbell/common/text.js';
 
 import { hasDifferences } from '../directory/import/differences.js';
@@ -5,11 +6,7 @@ import { importMembers } from '../directory/import/members.js';
 import { importOffices } from '../directory/import/offices.js';
 import { importZips } from '../directory/import/zips.js';
 import { lockDirectory } from '../directory/officialWrites.js';
-import {
-  getDirectoryStatus,
-  getWashingtonDate,
-  saveSourceDates,
-} from '../directory/status.js';
+import { getDirectoryStatus, saveSourceDates } from '../directory/status.js';
 import { sql } from '../platform/database.js';
 import { OperatorError } from '../platform/errors.js';
 import { rematchDistricts } from './districtRematch.js';

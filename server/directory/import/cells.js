@@ -11,6 +11,7 @@ import { z } from 'zod';
 const DISTRICT_MESSAGE = 'Use a district number, or 0 for at-large.';
 // The Census Bureau numbers a delegate's district 98.
 const AT_LARGE_PATTERN = /^(AL|at[\s-]?large|98)$/i;
+const EXPONENT_PATTERN = /^\d(?:\.(\d+))?e\+(\d+)$/i;
 
 const STATE_CODE_BY_NAME = new Map(
   STATE_CODES.map(code => [STATES[code].name.toUpperCase(), code]),
@@ -18,6 +19,11 @@ const STATE_CODE_BY_NAME = new Map(
 
 /** Undoes a spreadsheet's number format: "10,001.00" becomes "10001". */
 export function stripNumberFormat(text) {
+  // "1.00E+04" has lost digits, so it is left to fail validation.
+  const [, decimals = '', exponent] = text.match(EXPONENT_PATTERN) ?? [];
+  if (exponent && decimals.length >= Number(exponent)) {
+    return String(Number(text));
+  }
   const integerText = text.replace(/^(\d.*)[.,]0{1,2}$/, '$1');
   return /^\d{1,3}([\s,.'’]\d{3})+$/.test(integerText)
     ? integerText.replace(/\D/g, '')

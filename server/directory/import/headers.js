@@ -1,3 +1,4 @@
+import { formatList } from '@townbell/common/text.js';
 import { parse } from 'csv-parse/sync';
 
 import { OperatorError } from '../../platform/errors.js';
@@ -7,8 +8,7 @@ import { CENSUS_FORMAT, ZIP_TABLE_FORMAT } from './zipFormats.js';
 /**
  * A format has:
  * - kind: 'members', 'offices' or 'zips'
- * - requiredColumns, optionalColumns: a pattern of the normalized heading by field
- * - headerExample: the required headings, for error messages
+ * - requiredColumns, optionalColumns: the accepted headings by field
  * - rowSchema: parses a record's cells, by field, into a row
  * - discardableFields: an invalid value in these is a warning, not an error
  * - isIgnoredRecord(cells), isIgnoredRow(row): filters before and after parsing
@@ -22,6 +22,7 @@ const FORMATS = [
 const DELIMITERS = [',', ';', '\t', '|'];
 // A spreadsheet may have a title and notes above the header.
 const MAX_HEADER_LINE = 20;
+const MAX_HEADER_OFFSET = 64 * 1024;
 
 export const CSV_OPTIONS = {
   bom: true,
@@ -31,25 +32,69 @@ export const CSV_OPTIONS = {
   relax_quotes: true,
 };
 
+// Digits are ignored too: the Census headings include the Congress's number.
 function normalizeHeading(heading) {
-  return heading.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return heading.toLowerCase().replace(/[^a-z]/g, '');
 }
 
-function findFormat(headings) {
-  const names = headings.map(normalizeHeading);
-  return FORMATS.find(format =>
-    Object.values(format.requiredColumns).every(pattern =>
-      names.some(name => pattern.test(name)),
-    ),
-  );
+function isAcceptedHeading(heading, acceptedHeadings) {
+  return acceptedHeadings
+    .map(normalizeHeading)
+    .includes(normalizeHeading(heading));
 }
 
-function locateColumns(path, format, headings) {
-  const patterns = { ...format.requiredColumns, ...format.optionalColumns };
-  return Object.entries(patterns).flatMap(([field, pattern]) => {
+function compareWithFormat(headings, format) {
+  const requiredColumns = Object.values(format.requiredColumns);
+  const missingHeadings = requiredColumns
+    .filter(
+      accepted =>
+        !headings.some(heading => isAcceptedHeading(heading, accepted)),
+    )
+    .map(accepted => accepted[0]);
+  const matchCount = requiredColumns.length - missingHeadings.length;
+  return { format, missingHeadings, matchCount };
+}
+
+/** Compares each leading record, split by each delimiter, with each format. */
+function listCandidateHeaders(bytes) {
+  return DELIMITERS.flatMap(delimiter => {
+    const records = parse(bytes.subarray(0, MAX_HEADER_OFFSET), {
+      ...CSV_OPTIONS,
+      delimiter,
+      to: MAX_HEADER_LINE,
+      skip_records_with_error: true,
+    });
+    return records.flatMap(({ record: headings, info }) =>
+      FORMATS.map(format => ({
+        ...compareWithFormat(headings, format),
+        delimiter,
+        headings,
+        recordNumber: info.records,
+      })),
+    );
+  });
+}
+
+function describeUnknownHeader(candidates) {
+  const [closest] = candidates
+    .filter(
+      candidate => candidate.matchCount > candidate.missingHeadings.length,
+    )
+    .sort((first, second) => second.matchCount - first.matchCount);
+  return closest
+    ? `the header lacks ${formatList(closest.missingHeadings)}.`
+    : 'no known header. Expected a CSV file of members, district offices or ZIP codes; see docs/directory.md.';
+}
+
+function locateColumns(path, { format, headings }) {
+  const headingsByField = {
+    ...format.requiredColumns,
+    ...format.optionalColumns,
+  };
+  return Object.entries(headingsByField).flatMap(([field, accepted]) => {
     const columns = headings
       .map((heading, index) => ({ field, heading: heading.trim(), index }))
-      .filter(column => pattern.test(normalizeHeading(column.heading)));
+      .filter(column => isAcceptedHeading(column.heading, accepted));
     if (columns.length > 1) {
       throw new OperatorError(
         `${path}: the header has both "${columns[0].heading}" and "${columns[1].heading}". Remove one.`,
@@ -59,32 +104,17 @@ function locateColumns(path, format, headings) {
   });
 }
 
-/** Recognizes a file by its header. Columns are `{ field, heading, index }`. */
+/**
+ * Recognizes a file by its header. Returns `{ format, delimiter, headings,
+ * recordNumber, columns }`; a column is `{ field, heading, index }`.
+ */
 export function findHeader(path, bytes) {
-  for (const delimiter of DELIMITERS) {
-    const records = parse(bytes, {
-      ...CSV_OPTIONS,
-      delimiter,
-      to: MAX_HEADER_LINE,
-      skip_records_with_error: true,
-    });
-    for (const { record: headings, info } of records) {
-      const format = findFormat(headings);
-      if (format) {
-        return {
-          format,
-          delimiter,
-          headings,
-          recordNumber: info.records,
-          columns: locateColumns(path, format, headings),
-        };
-      }
-    }
-  }
-  throw new OperatorError(
-    [
-      `${path}: no known header. Expected a CSV file with one of these sets of columns:`,
-      ...FORMATS.map(format => `  ${format.headerExample}`),
-    ].join('\n'),
+  const candidates = listCandidateHeaders(bytes);
+  const header = candidates.find(
+    candidate => candidate.missingHeadings.length === 0,
   );
+  if (!header) {
+    throw new OperatorError(`${path}: ${describeUnknownHeader(candidates)}`);
+  }
+  return { ...header, columns: locateColumns(path, header) };
 }

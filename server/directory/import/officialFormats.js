@@ -32,23 +32,21 @@ function completeName({ firstName, name, ...member }) {
 
 export const MEMBERS_FORMAT = {
   kind: 'members',
-  headerExample:
-    'bioguide_id, first_name, last_name, type, state, district, party',
   requiredColumns: {
-    bioguideId: /^bioguide(id)?$/,
-    firstName: /^firstname$/,
-    lastName: /^lastname$/,
-    chamber: /^type$/,
-    state: /^state$/,
-    district: /^district$/,
-    party: /^party$/,
+    bioguideId: ['bioguide_id', 'bioguide'],
+    firstName: ['first_name'],
+    lastName: ['last_name'],
+    chamber: ['type'],
+    state: ['state'],
+    district: ['district'],
+    party: ['party'],
   },
   optionalColumns: {
-    name: /^fullname$/,
-    phone: /^phone$/,
-    socialHandle: /^twitter$/,
-    website: /^url$/,
-    contactFormUrl: /^contactform$/,
+    name: ['full_name'],
+    phone: ['phone'],
+    socialHandle: ['twitter'],
+    website: ['url'],
+    contactFormUrl: ['contact_form'],
   },
   // The published file has mistyped links, which must not keep Congress out.
   discardableFields: ['website', 'contactFormUrl'],
@@ -73,12 +71,11 @@ export const MEMBERS_FORMAT = {
 
 export const OFFICES_FORMAT = {
   kind: 'offices',
-  headerExample: 'bioguide, city, phone, fax',
   requiredColumns: {
-    bioguideId: /^bioguide(id)?$/,
-    city: /^city$/,
-    phone: /^phone$/,
-    faxNumber: /^fax$/,
+    bioguideId: ['bioguide_id', 'bioguide'],
+    city: ['city'],
+    phone: ['phone'],
+    faxNumber: ['fax'],
   },
   rowSchema: officeSchema.extend({ bioguideId: bioguideIdSchema }),
 };

@@ -28,13 +28,12 @@ function validateHouseSeat(seat, refinement) {
 
 export const ZIP_TABLE_FORMAT = {
   kind: 'zips',
-  headerExample: 'zip, state, district',
   requiredColumns: {
-    zip: /^(zip|zipcode|zcta5?)$/,
-    state: /^state(abbr)?$/,
-    district: /^(district|cd)$/,
+    zip: ['zip', 'zip_code', 'zcta'],
+    state: ['state', 'state_abbr'],
+    district: ['district', 'cd'],
   },
-  optionalColumns: { share: /^share$/ },
+  optionalColumns: { share: ['share'] },
   rowSchema: z
     .object({
       zip: zipCellSchema,
@@ -62,13 +61,11 @@ const geoidCellSchema = z
 /** The Census Bureau's congressional district to ZCTA relationship file. */
 export const CENSUS_FORMAT = {
   kind: 'zips',
-  headerExample:
-    'GEOID_CD119_20, GEOID_ZCTA5_20, AREALAND_ZCTA5_20, AREALAND_PART',
   requiredColumns: {
-    seat: /^geoidcd\d+$/,
-    zip: /^geoidzcta5\d+$/,
-    zipArea: /^arealandzcta5\d+$/,
-    partArea: /^arealandpart$/,
+    seat: ['GEOID_CD119_20'],
+    zip: ['GEOID_ZCTA5_20'],
+    zipArea: ['AREALAND_ZCTA5_20'],
+    partArea: ['AREALAND_PART'],
   },
   // Land outside every ZIP, and water outside every district.
   isIgnoredRecord: cells => cells.zip === '' || /ZZ$/i.test(cells.seat),
