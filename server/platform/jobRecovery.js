@@ -25,17 +25,33 @@ async function unlockAbandonedJobs(database) {
     HAVING count(*) > 0`);
 }
 
+// A connection that drops just after a fetch commits leaves that job locked by
+// a live pool. Its replacement gets a new id, so the old one goes silent.
+async function replaceStalledPools(database, { workerPools, runningJobIds }) {
+  const rows = await database.query(sql`
+    SELECT DISTINCT locked_by FROM graphile_worker.jobs
+    WHERE locked_at < ${STALE_BEFORE} AND id <> ALL(${[...runningJobIds]})`);
+  for (const workerPool of workerPools) {
+    if (rows.some(row => row.lockedBy === workerPool.id)) {
+      workerPool.gracefulShutdown();
+    }
+  }
+}
+
 /**
  * graphile-worker keeps a killed process's jobs locked for four hours. Each
  * process records heartbeats for its pools and unlocks the jobs of silent ones.
  */
-export function startJobRecovery({ database, logger }, listPoolIds) {
+export function startJobRecovery({ database, logger }, workers) {
   let consecutiveHeartbeats = 0;
   return startInterval(
     { name: 'job recovery', intervalMs: HEARTBEAT_INTERVAL_MS, logger },
     async () => {
       try {
-        await recordHeartbeats(database, listPoolIds());
+        await recordHeartbeats(
+          database,
+          [...workers.workerPools].map(({ id }) => id),
+        );
         consecutiveHeartbeats += 1;
       } catch (error) {
         consecutiveHeartbeats = 0;
@@ -45,6 +61,7 @@ export function startJobRecovery({ database, logger }, listPoolIds) {
       // full timeout to report again.
       if (consecutiveHeartbeats >= MAX_MISSED_HEARTBEATS) {
         await unlockAbandonedJobs(database);
+        await replaceStalledPools(database, workers);
       }
     },
   );

@@ -31,13 +31,23 @@ export function startWorkers(context, groups) {
     size: groups.length + QUERY_CONNECTION_COUNT,
   });
   const workerPools = new Set();
+  const runningJobIds = new Set();
   let isStopping = false;
+
+  async function runTask(task, job) {
+    runningJobIds.add(job.id);
+    try {
+      await task(context, job.payload);
+    } finally {
+      runningJobIds.delete(job.id);
+    }
+  }
 
   async function superviseGroup({ tasks, concurrency }) {
     const taskList = Object.fromEntries(
       Object.entries(tasks).map(([name, task]) => [
         name,
-        payload => task(context, payload),
+        (payload, { job }) => runTask(task, job),
       ]),
     );
     const options = {
@@ -60,9 +70,10 @@ export function startWorkers(context, groups) {
   }
 
   const supervisors = groups.map(superviseGroup);
-  const stopJobRecovery = startJobRecovery(context, () =>
-    [...workerPools].map(({ id }) => id),
-  );
+  const stopJobRecovery = startJobRecovery(context, {
+    workerPools,
+    runningJobIds,
+  });
 
   return async function stopWorkers() {
     isStopping = true;
