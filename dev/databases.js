@@ -5,6 +5,8 @@ import { withClient } from '../server/platform/database.js';
 import { OperatorError } from '../server/platform/errors.js';
 import { loadEnvironment } from '../server/platform/settings.js';
 
+export const DEV_DATABASE_NAME = 'townbell_dev';
+
 const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';
 const DUPLICATE_DATABASE = '42P04';
 
