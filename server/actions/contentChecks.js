@@ -1,11 +1,10 @@
 import { CONTACT_METHODS } from '@townbell/common/constants.js';
+import { LETTER_METHODS } from '@townbell/common/letters.js';
 import {
   findUnknownPlaceholders,
   PLACEHOLDERS,
 } from '@townbell/common/placeholders.js';
-import { countCharacters, formatList } from '@townbell/common/text.js';
-
-const MIN_LETTER_LENGTH = 20;
+import { formatList } from '@townbell/common/text.js';
 
 // The texts that methods need. Placeholders are filled only in templates.
 const METHOD_TEXTS = {
@@ -20,9 +19,8 @@ const METHOD_TEXTS = {
     missingMessage: 'Write a subject for the email.',
   },
   letterTemplate: {
-    methods: ['email', 'fax'],
+    methods: LETTER_METHODS,
     isTemplate: true,
-    minLength: MIN_LETTER_LENGTH,
     missingMessage: 'Write the letter that people will send.',
   },
   tweetText: {
@@ -73,13 +71,9 @@ function findPlainTextError(text) {
     : null;
 }
 
-function findMethodTextError(text, rule) {
-  const { isTemplate, minLength = 1, missingMessage } = rule;
+function findMethodTextError(text, { isTemplate, missingMessage }) {
   if (text === null) {
     return missingMessage;
-  }
-  if (countCharacters(text) < minLength) {
-    return `Use at least ${minLength} characters.`;
   }
   return isTemplate ? findTemplateError(text) : findPlainTextError(text);
 }

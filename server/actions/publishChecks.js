@@ -4,6 +4,7 @@ import { isAllowedDonationUrl } from '@townbell/common/urls.js';
 import { sql } from '../platform/database.js';
 import { ApiError } from '../platform/errors.js';
 import { findTextErrors, hasSpecificTargets } from './contentChecks.js';
+import { findLetterError, findSubjectError } from './letterChecks.js';
 import { listPossibleTargets } from './reach.js';
 import { getLongestTweetWeight, MAX_TWEET_WEIGHT } from './tweetWeight.js';
 
@@ -69,6 +70,8 @@ async function findEditableFieldErrors(context, action) {
   const textErrors = findTextErrors(action);
   return {
     ...textErrors,
+    emailSubject: textErrors.emailSubject ?? findSubjectError(action),
+    letterTemplate: textErrors.letterTemplate ?? findLetterError(action),
     tweetText:
       textErrors.tweetText ?? (await findTweetWeightError(context, action)),
     donateUrl: await findDonationError(context, action),

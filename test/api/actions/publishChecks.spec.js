@@ -45,6 +45,13 @@ test.each([
   ['emailSubject', null, 'subject'],
   ['letterTemplate', null, 'Write the letter'],
   ['letterTemplate', 'Vote no.', 'at least 20'],
+  [
+    'letterTemplate',
+    'Dear {official},\nVote no.\nSincerely,\n{name}',
+    'at least 20',
+  ],
+  ['letterTemplate', 'Please protect our water 🚰', 'A fax can'],
+  ['emailSubject', 'Water 🚰', 'A fax can'],
   ['tweetText', null, 'Write the tweet'],
   ['petitionText', null, 'Write the petition'],
   ['donateUrl', null, 'donation page'],
@@ -79,6 +86,23 @@ test('the text of a method that is not offered is not checked', async () => {
   expect(
     await getPublishErrors({ methods: ['petition'], script: '{unknown}' }),
   ).toBeNull();
+});
+
+test('a letter that is too long once filled blocks publishing', async () => {
+  const errors = await getPublishErrors({
+    letterTemplate: '{name} '.repeat(200),
+  });
+
+  expect(errors.letterTemplate).toContain('A letter holds 5,000');
+});
+
+test('emoji are allowed in a letter that is not faxed', async () => {
+  const errors = await getPublishErrors({
+    methods: ['email'],
+    letterTemplate: 'Please protect our water 🚰',
+  });
+
+  expect(errors).toBeNull();
 });
 
 describe('specific targets', () => {
