@@ -11,7 +11,11 @@ import { createHttpClient } from './src/api/client';
 import { createSocketClient } from './src/api/socket';
 import App from './src/App';
 import { createDevice } from './src/device';
+import { registerBackgroundFetch } from './src/device/backgroundFetch';
+import { registerInstantAlertsService } from './src/device/notifications';
 import { openEncryptedStorage } from './src/device/storage';
+import { handleNotificationPress } from './src/store/notificationPresses';
+import { receivePendingPushes } from './src/store/pushReceiver';
 import { createRuntime } from './src/store/runtime';
 
 const device = createDevice(Config.API_URL);
@@ -23,6 +27,14 @@ const runtimePromise = openEncryptedStorage().then(storage =>
     storage,
     device,
   }),
+);
+
+// The system can start the app for any of these without a screen, and drops
+// the event unless its handler is registered while this file loads.
+registerInstantAlertsService();
+registerBackgroundFetch(async () => receivePendingPushes(await runtimePromise));
+device.notifications.subscribeToPresses(async data =>
+  handleNotificationPress(await runtimePromise, data),
 );
 
 const LoadedApp = () => <App runtime={use(runtimePromise)} />;

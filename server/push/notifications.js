@@ -1,4 +1,5 @@
-import { buildActionPush } from '@townbell/common/push.js';
+import { buildActionLink } from '@townbell/common/links.js';
+import { buildActionPushText } from '@townbell/common/push.js';
 
 import { sql } from '../platform/database.js';
 import { enqueuePush } from './delivery.js';
@@ -13,7 +14,8 @@ export async function queueActionPush(
     SELECT actions.title AS action_title, publishers.name AS publisher_name
     FROM actions JOIN publishers ON publishers.id = actions.publisher_id
     WHERE actions.id = ${actionId}`);
-  const { title, body, url } = buildActionPush({ actionId, ...names });
+  const { title, body } = buildActionPushText(names);
+  const url = buildActionLink(actionId);
   const message = await transaction.queryOne(sql`
     INSERT INTO push_messages (action_id, publisher_id, title, body, url, created_at)
     VALUES (${actionId}, ${publisherId}, ${title}, ${body}, ${url}, ${clock.now()})

@@ -61,3 +61,10 @@ export const api = {
   patch: (url, data) => sendRequest({ method: 'patch', url, data }),
   delete: url => sendRequest({ method: 'delete', url }),
 };
+
+/** A `catch` handler for background requests that the next resync repeats. */
+export function ignoreRequestError(error) {
+  if (!(error instanceof RequestError)) {
+    throw error;
+  }
+}

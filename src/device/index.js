@@ -4,6 +4,7 @@ import { getAppState, subscribeToAppState } from './appState';
 import BrowserView from './BrowserView';
 import { openUrl, subscribeToLinks } from './links';
 import { configureNetworkCheck, subscribeToNetwork } from './network';
+import { notifications } from './notifications';
 import { copyText, shareText } from './sharing';
 
 /** Builds the device service: everything that the app asks of the phone. */
@@ -14,6 +15,7 @@ export function createDevice(apiUrl) {
     copyText,
     getAppState,
     hideSplash: () => BootSplash.hide({ fade: true }),
+    notifications,
     openUrl,
     shareText,
     subscribeToAppState,

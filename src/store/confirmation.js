@@ -2,7 +2,7 @@ import { atom, useSetAtom } from 'jotai';
 
 export const confirmationAtom = atom(null);
 
-const requestConfirmationAtom = atom(
+export const requestConfirmationAtom = atom(
   null,
   (get, set, question) =>
     new Promise(resolve => set(confirmationAtom, { ...question, resolve })),

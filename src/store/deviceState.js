@@ -14,3 +14,14 @@ export function startDeviceStateTracking({ store, device }) {
     ),
   ];
 }
+
+/** Calls `listener` now if the app is on screen, and each time it returns there. */
+export function subscribeToActivation(store, listener) {
+  function callIfActive() {
+    if (store.get(appStateAtom) === 'active') {
+      listener();
+    }
+  }
+  callIfActive();
+  return store.sub(appStateAtom, callIfActive);
+}

@@ -4,6 +4,8 @@ import { createStore } from 'jotai';
 import { configureApi } from '../api/client';
 import { startDeviceStateTracking } from './deviceState';
 import { startLinkListener } from './links';
+import { startPermissionTracking } from './notificationPermission';
+import { startLaunchPressListener } from './notificationPresses';
 import { requestServerCheck } from './reachability';
 import { expireSession, tokenAtom } from './session';
 import { SESSION_TASKS } from './sessionTasks';
@@ -59,6 +61,8 @@ function startSessionSupervisor(runtime) {
 const APP_TASKS = [
   startDeviceStateTracking,
   startLinkListener,
+  startLaunchPressListener,
+  startPermissionTracking,
   startSessionSupervisor,
 ];
 

@@ -3,6 +3,9 @@ import { startQueryCache } from './cache';
 import { startCompletionSync } from './completionSync';
 import { startCounterListener } from './counters';
 import { startFriendsListener } from './friends';
+import { startInstantAlertsManager } from './instantAlerts';
+import { startOpenedReporter } from './notificationPresses';
+import { startPushReceiver } from './pushReceiver';
 import { startReachabilityMonitor } from './reachability';
 import { startSocketManager } from './socketManager';
 import { startSubscriptionSender } from './subscriptions';
@@ -15,6 +18,9 @@ import { startSubscriptionSender } from './subscriptions';
 export const SESSION_TASKS = [
   startQueryCache,
   startReachabilityMonitor,
+  startPushReceiver,
+  startOpenedReporter,
+  startInstantAlertsManager,
   startActionListener,
   startCompletionSync,
   startCounterListener,

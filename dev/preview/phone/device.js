@@ -3,6 +3,7 @@ import {
   subscribeToNetwork,
 } from '../../../src/device/network';
 import BrowserView from './BrowserView';
+import { previewNotifications } from './notifications';
 import {
   appStateAtom,
   clipboardAtom,
@@ -46,6 +47,7 @@ export function createPreviewDevice() {
     copyText: text => systemStore.set(clipboardAtom, text),
     getAppState,
     hideSplash() {},
+    notifications: previewNotifications,
     openUrl: async url =>
       systemStore.set(externalAppAtom, describeExternalApp(url)),
     shareText: async ({ message }) =>

@@ -1,5 +1,6 @@
 import '../fonts.css';
 import './phone.css';
+import './notifications.css';
 
 import { Provider } from 'jotai';
 import { createRoot } from 'react-dom/client';
@@ -8,14 +9,13 @@ import { createMMKV } from 'react-native-mmkv';
 import { createHttpClient } from '../../../src/api/client';
 import { createSocketClient } from '../../../src/api/socket';
 import App from '../../../src/App';
+import { handleNotificationPress } from '../../../src/store/notificationPresses';
 import { createRuntime } from '../../../src/store/runtime';
 import { signIn } from '../../../src/store/session';
 import { createPreviewDevice } from './device';
 import ExternalApp from './ExternalApp';
-import { systemStore } from './systemState';
-
-// Each phone on the page has its own storage, so two people can be signed in.
-const phoneId = new URLSearchParams(location.search).get('phone') ?? '1';
+import NotificationShade from './NotificationShade';
+import { phoneId, systemStore } from './systemState';
 
 const runtime = createRuntime({
   httpClient: createHttpClient(location.origin),
@@ -24,12 +24,17 @@ const runtime = createRuntime({
   device: createPreviewDevice(),
 });
 
+runtime.device.notifications.subscribeToPresses(data =>
+  handleNotificationPress(runtime, data),
+);
+
 // The workbench calls this with a test login's address and emailed code.
 window.signInWithCode = credentials => signIn(runtime.store, credentials);
 
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
 createRoot(document.getElementById('system')).render(
   <Provider store={systemStore}>
+    <NotificationShade />
     <ExternalApp />
   </Provider>,
 );

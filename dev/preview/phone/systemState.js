@@ -1,5 +1,8 @@
 import { atom, createStore } from 'jotai';
 
+// Each phone on the page has its own storage, so two people can be signed in.
+export const phoneId = new URLSearchParams(location.search).get('phone') ?? '1';
+
 /** The state of the simulated operating system around the app. */
 export const systemStore = createStore();
 

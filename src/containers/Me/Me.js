@@ -4,6 +4,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import { useUser } from '../../store/session';
+import NotificationsOffRow from '../Notifications/NotificationsOffRow';
 import DefaultVisibilityRow from './DefaultVisibilityRow';
 import ProfileSummary from './ProfileSummary';
 import SignOutRow from './SignOutRow';
@@ -22,6 +23,7 @@ const Me = ({ navigation }) => {
     <Screen isTab title="Me">
       <ScrollContent>
         <ProfileSummary user={user} />
+        <NotificationsOffRow />
         <Card hasRows>
           {renderLink('History', 'history', 'History')}
           {renderLink('My officials', 'bank-outline', 'MyOfficials')}

@@ -1,1 +1,5 @@
-export default [];
+import Notifications from './Notifications';
+
+export default [
+  { name: 'Notifications', component: Notifications, path: 'notifications' },
+];

@@ -7,11 +7,16 @@ import { Platform } from 'react-native';
 
 import { CHANNELS, ensureChannel } from './channels';
 import { buildNotification } from './content';
+import { isAppAuthorized } from './permission';
 
 const BACKLOG_ID = 'backlog';
 const CALL_SCRIPT_ID = 'call-script';
 
+/** Does nothing without permission; a push then shows only in the inbox. */
 export async function displayNotification(channel, content) {
+  if (!(await isAppAuthorized())) {
+    return;
+  }
   await ensureChannel(channel);
   await notifee.displayNotification(buildNotification(channel, content));
 }

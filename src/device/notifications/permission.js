@@ -7,10 +7,14 @@ function isAuthorized({ authorizationStatus }) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+export async function isAppAuthorized() {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
+
 /** Also false when Android blocks only the channel for calls to action. */
 export async function hasPermission() {
   return (
-    isAuthorized(await notifee.getNotificationSettings()) &&
+    (await isAppAuthorized()) &&
     !(await notifee.isChannelBlocked(CHANNELS.callsToAction.id))
   );
 }

@@ -7,7 +7,7 @@ import notifee, { EventType } from '@notifee/react-native';
 export function subscribeToPresses(listener) {
   async function handleEvent({ type, detail }) {
     if (type === EventType.PRESS) {
-      listener(detail.notification.data);
+      await listener(detail.notification.data);
     }
   }
   notifee.onBackgroundEvent(handleEvent);

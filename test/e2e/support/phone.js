@@ -37,6 +37,13 @@ export function findExternalApp(page, name) {
   return page.getByRole('region', { name, exact: true });
 }
 
+/** Locates a system notification by any part of its text. */
+export function findNotification(page, text) {
+  return page
+    .getByRole('region', { name: 'Notification shade' })
+    .getByRole('button', { name: text });
+}
+
 export function returnToApp(page) {
   return pressButton(page, 'Return to Townbell');
 }

@@ -5,6 +5,11 @@ import { servePreview } from '../../support/previewBuild.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const SESSION_STORAGE_KEY = 'phone-1\\v1:session';
+// A phone that opens signed in has already allowed notifications.
+const PERMISSION_STORAGE_ITEMS = [
+  { name: 'phone-1:notificationPermission', value: '"granted"' },
+  { name: 'phone-1\\v1:hasRequestedNotificationPermission', value: 'true' },
+];
 // Chromium itself logs every refused request and dropped socket as an error.
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
@@ -15,7 +20,13 @@ async function buildStorageState(origin, user) {
   return {
     cookies: [],
     origins: [
-      { origin, localStorage: [{ name: SESSION_STORAGE_KEY, value: session }] },
+      {
+        origin,
+        localStorage: [
+          { name: SESSION_STORAGE_KEY, value: session },
+          ...PERMISSION_STORAGE_ITEMS,
+        ],
+      },
     ],
   };
 }
