@@ -1,49 +1,60 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-import { set } from 'date-fns/set';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  DatePickerModal,
-  en,
-  registerTranslation,
-  TimePickerModal,
-} from 'react-native-paper-dates';
+import { TimePickerModal } from 'react-native-paper-dates';
 
-import { formatTime } from '../../utils/dates';
+import { formatDate, formatTime } from '../../utils/dates';
+import {
+  convertToInstant,
+  convertToWallClock,
+  createTimeOfDay,
+  joinWallClock,
+  splitWallClock,
+} from '../../utils/wallClock';
 import IconButton from '../IconButton';
+import DatePicker from './DatePicker';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
 
-registerTranslation('en', en);
+const DEFAULT_TIME = { hours: 17, minutes: 0 };
 
-const DEFAULT_TIME = { hours: 17, minutes: 0, seconds: 0, milliseconds: 0 };
+function splitValue(value, isWallClock) {
+  if (!value) {
+    return DEFAULT_TIME;
+  }
+  return splitWallClock(isWallClock ? value : convertToWallClock(value));
+}
 
 /**
- * Picks a wall-clock date and time in `timeZone` (default: the phone's). The
- * form's value is an ISO instant, or null.
+ * Picks a date from today on, and a time. The form's value is null or an ISO
+ * instant, shown in the phone's zone; with `isWallClock`, a time without a zone.
+ * `onChange` is called after the form's value has changed.
  */
 const DateTimeField = ({
   control,
   name,
   label,
   hint,
-  timeZone,
+  isWallClock = false,
   isOptional = false,
   disabled,
+  onChange,
 }) => {
   const { field, fieldState } = useController({ control, name });
   const [openPicker, setOpenPicker] = useState(null);
-  const zonedDate = field.value
-    ? new TZDate(Date.parse(field.value)).withTimeZone(timeZone)
-    : set(new TZDate().withTimeZone(timeZone), DEFAULT_TIME);
+  const parts = splitValue(field.value, isWallClock);
 
   const closePicker = () => setOpenPicker(null);
 
-  const changeParts = parts => {
+  const changeValue = value => {
+    field.onChange(value);
+    onChange?.(value);
+  };
+
+  const changeParts = changes => {
     closePicker();
-    field.onChange(new Date(set(zonedDate, parts).getTime()).toISOString());
+    const wallClock = joinWallClock({ ...parts, ...changes });
+    changeValue(isWallClock ? wallClock : convertToInstant(wallClock));
   };
 
   return (
@@ -54,7 +65,7 @@ const DateTimeField = ({
       <View style={styles.line}>
         <PickerButton
           label={`${label} date`}
-          text={field.value ? format(zonedDate, 'MMM d, yyyy') : undefined}
+          text={parts.date && formatDate(parts.date)}
           placeholder="Choose a date"
           icon="calendar-outline"
           disabled={disabled}
@@ -64,7 +75,7 @@ const DateTimeField = ({
         {field.value ? (
           <PickerButton
             label={`${label} time`}
-            text={formatTime(zonedDate)}
+            text={formatTime(createTimeOfDay(parts))}
             icon="clock-outline"
             disabled={disabled}
             onPress={() => setOpenPicker('time')}
@@ -76,31 +87,16 @@ const DateTimeField = ({
             icon="close"
             label={`Clear ${label}`}
             disabled={disabled}
-            onPress={() => field.onChange(null)}
+            onPress={() => changeValue(null)}
           />
         ) : null}
       </View>
       {openPicker === 'date' && (
-        <DatePickerModal
-          visible
-          locale="en"
-          mode="single"
-          label={label}
-          date={
-            new Date(
-              zonedDate.getFullYear(),
-              zonedDate.getMonth(),
-              zonedDate.getDate(),
-            )
-          }
-          onDismiss={closePicker}
-          onConfirm={({ date = zonedDate }) =>
-            changeParts({
-              year: date.getFullYear(),
-              month: date.getMonth(),
-              date: date.getDate(),
-            })
-          }
+        <DatePicker
+          title={label}
+          value={parts.date}
+          onChange={date => changeParts({ date })}
+          onClose={closePicker}
         />
       )}
       {openPicker === 'time' && (
@@ -108,8 +104,9 @@ const DateTimeField = ({
           visible
           locale="en"
           label={label}
-          hours={zonedDate.getHours()}
-          minutes={zonedDate.getMinutes()}
+          confirmLabel="Done"
+          hours={parts.hours}
+          minutes={parts.minutes}
           onDismiss={closePicker}
           onConfirm={changeParts}
         />
