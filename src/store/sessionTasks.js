@@ -2,6 +2,7 @@ import { startActionListener } from './actions';
 import { startQueryCache } from './cache';
 import { startCompletionSync } from './completionSync';
 import { startCounterListener } from './counters';
+import { startEventNoticeListener } from './events';
 import { startFriendsListener } from './friends';
 import { startInstantAlertsManager } from './instantAlerts';
 import { startOpenedReporter } from './notificationPresses';
@@ -24,6 +25,7 @@ export const SESSION_TASKS = [
   startActionListener,
   startCompletionSync,
   startCounterListener,
+  startEventNoticeListener,
   startFriendsListener,
   startSubscriptionSender,
   startSocketManager,

@@ -1,5 +1,46 @@
-import Screen from '../../components/Screen';
+import { useState } from 'react';
 
-const Events = () => <Screen isTab title="Events" />;
+import EmptyState from '../../components/EmptyState';
+import QueryList from '../../components/QueryList';
+import Screen from '../../components/Screen';
+import { useUpcomingEvents } from '../../store/events';
+import { useUser } from '../../store/session';
+import EventCard from './EventCard';
+import EventFilters from './EventFilters';
+
+const Events = () => {
+  const user = useUser();
+  const [selectedState, setSelectedState] = useState(null);
+  const [fromDate, setFromDate] = useState(null);
+  const state = selectedState ?? user.state;
+  const query = useUpcomingEvents({ state, from: fromDate?.toISOString() });
+
+  return (
+    <Screen isTab title="Events">
+      <EventFilters
+        state={state}
+        fromDate={fromDate}
+        onStateChange={setSelectedState}
+        onFromDateChange={setFromDate}
+      />
+      <QueryList
+        query={query}
+        hasCards
+        renderItem={event => <EventCard event={event} />}
+        empty={
+          <EmptyState
+            icon="calendar-blank-outline"
+            title="No upcoming events"
+            message={
+              fromDate
+                ? 'Try an earlier date or another state.'
+                : 'Try another state, or check back soon.'
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+};
 
 export default Events;

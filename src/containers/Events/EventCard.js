@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import Card from '../../components/Card';
+import PublisherByline from '../../components/PublisherByline';
+import SecondaryText from '../../components/SecondaryText';
+import DateTile from './DateTile';
+import EventPill from './EventPill';
+import { formatAttendance, formatStart } from './eventTexts';
+
+/** `isInConsole` shows the event's state in place of its host and the viewer's RSVP. */
+const EventCard = ({ event, isInConsole = false }) => {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Event', { eventId: event.id })}>
+      {!isInConsole && <PublisherByline publisher={event.publisher} />}
+      <View style={styles.summary}>
+        <DateTile wallClock={event.localStartsAt} />
+        <View style={styles.texts}>
+          <Text variant="titleLarge">{event.title}</Text>
+          <Text variant="bodyMedium">{formatStart(event)}</Text>
+          <SecondaryText numberOfLines={2}>
+            {event.online ? 'Online' : `${event.venue} · ${event.state}`}
+          </SecondaryText>
+        </View>
+      </View>
+      <View style={styles.footer}>
+        <SecondaryText variant="bodySmall" style={styles.attendance}>
+          {formatAttendance(event)}
+        </SecondaryText>
+        <EventPill event={event} showsPhase={isInConsole} />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: 12 },
+  texts: { flex: 1, gap: 4 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  attendance: { flexShrink: 1 },
+});
+
+export default memo(EventCard);
