@@ -1,1 +1,3 @@
-export default [];
+import DeleteAccount from './DeleteAccount';
+
+export default [{ name: 'DeleteAccount', component: DeleteAccount }];

@@ -1,1 +1,7 @@
-export default [];
+import AdminReports from './AdminReports';
+import Report from './Report';
+
+export default [
+  { name: 'AdminReports', component: AdminReports },
+  { name: 'Report', component: Report },
+];

@@ -1,0 +1,68 @@
+import { reportSchema } from '@townbell/common/schemas/reports.js';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import FormError from '../../components/forms/FormError';
+import TextField from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { useIsOffline } from '../../store/reachability';
+import { useReportMutation } from '../../store/reports';
+import { useToast } from '../../store/toast';
+import { TARGET_LABELS } from './targetLabels';
+
+const Report = ({ navigation, route }) => {
+  const { targetType, targetId, name } = route.params;
+  const targetLabel = TARGET_LABELS[targetType];
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const { mutateAsync: sendReport } = useReportMutation();
+  const form = useSchemaForm({
+    schema: reportSchema,
+    defaultValues: { targetType, targetId, reason: '' },
+    onSubmit: async report => {
+      await sendReport(report);
+      showToast({ message: 'Report sent. An admin will review it.' });
+      navigation.goBack();
+    },
+  });
+  useDiscardGuard(form);
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        disabled={isOffline}
+        isLoading={form.formState.isSubmitting}
+        onPress={form.submitForm}>
+        Send report
+      </Button>
+    </>
+  );
+
+  return (
+    <Screen title="Report" footer={footer}>
+      <ScrollContent>
+        <Card hasRows>
+          <Row
+            icon={targetLabel.icon}
+            title={name}
+            description={targetLabel.name}
+          />
+        </Card>
+        <TextField
+          control={form.control}
+          name="reason"
+          label="What's wrong?"
+          hint="For example: threats, harassment, impersonation, a scam or spam. Only Townbell's admins see your report and your name."
+          multiline
+        />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default Report;
