@@ -1,5 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 
+import { ignoreRequestError } from '../api/client';
+import { fetchFollowedPublishers } from '../api/publishers';
 import { requestConfirmationAtom } from './confirmation';
 import { subscribeToActivation } from './deviceState';
 import { useRuntime } from './runtimeContext';
@@ -55,6 +57,25 @@ export function startPermissionTracking({ store, device }) {
   return [
     subscribeToActivation(store, async () =>
       store.set(hasPermissionAtom, await device.notifications.hasPermission()),
+    ),
+  ];
+}
+
+/** Someone who signs in on a new phone made their first follow on another one. */
+export function startFollowerPrompt(runtime) {
+  async function promptIfFollowing() {
+    if (runtime.store.get(hasRequestedPermissionAtom)) {
+      return;
+    }
+    const { items: publishers } = await fetchFollowedPublishers();
+    if (publishers.length > 0) {
+      await promptForNotifications(runtime);
+    }
+  }
+
+  return [
+    subscribeToActivation(runtime.store, () =>
+      promptIfFollowing().catch(ignoreRequestError),
     ),
   ];
 }

@@ -5,6 +5,7 @@ import { startCounterListener } from './counters';
 import { startEventNoticeListener } from './events';
 import { startFriendsListener } from './friends';
 import { startInstantAlertsManager } from './instantAlerts';
+import { startFollowerPrompt } from './notificationPermission';
 import { startOpenedReporter } from './notificationPresses';
 import { startPushReceiver } from './pushReceiver';
 import { startReachabilityMonitor } from './reachability';
@@ -21,6 +22,7 @@ export const SESSION_TASKS = [
   startReachabilityMonitor,
   startPushReceiver,
   startOpenedReporter,
+  startFollowerPrompt,
   startInstantAlertsManager,
   startActionListener,
   startCompletionSync,

@@ -110,6 +110,16 @@ describe('pushes', () => {
     expect(listDisplayed()[0].body).toBe(expectedBody);
   });
 
+  test('nothing is displayed without permission', async () => {
+    notifee.getNotificationSettings.mockResolvedValueOnce({
+      authorizationStatus: AuthorizationStatus.DENIED,
+    });
+
+    await notifications.showPush(NOTICE);
+
+    expect(listDisplayed()).toEqual([]);
+  });
+
   test('a backlog summary links to the inbox', async () => {
     await notifications.showBacklog({
       title: '4 new',
