@@ -39,7 +39,6 @@ function refinePrintable(text, refinement) {
 const RECIPIENTS_MESSAGE = 'Choose at least one official.';
 
 const sharedFields = {
-  id: idSchema,
   visibility: visibilitySchema,
   officialIds: z
     .array(idSchema, RECIPIENTS_MESSAGE)
@@ -52,7 +51,7 @@ const sharedFields = {
 };
 
 /** An email without `subject` takes the action's; a fax needs none. */
-export const letterSchema = z.discriminatedUnion(
+export const letterFormSchema = z.discriminatedUnion(
   'method',
   [
     z.object({
@@ -77,3 +76,5 @@ export const letterSchema = z.discriminatedUnion(
   ],
   'Choose email or fax.',
 );
+
+export const letterSchema = z.object({ id: idSchema }).and(letterFormSchema);

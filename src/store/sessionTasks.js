@@ -8,6 +8,7 @@ import { startInstantAlertsManager } from './instantAlerts';
 import { startFollowerPrompt } from './notificationPermission';
 import { startOpenedReporter } from './notificationPresses';
 import { startPushReceiver } from './pushReceiver';
+import { startLetterListener } from './letters';
 import { startReachabilityMonitor } from './reachability';
 import { startSocketManager } from './socketManager';
 import { startSubscriptionSender } from './subscriptions';
@@ -29,6 +30,7 @@ export const SESSION_TASKS = [
   startCounterListener,
   startEventNoticeListener,
   startFriendsListener,
+  startLetterListener,
   startSubscriptionSender,
   startSocketManager,
 ];
