@@ -1,1 +1,3 @@
-export default [];
+import ActionResults from './ActionResults';
+
+export default [{ name: 'ActionResults', component: ActionResults }];

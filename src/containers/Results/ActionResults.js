@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CONTACT_METHODS } from '@townbell/common/constants.js';
+import { Text } from 'react-native-paper';
+
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import OutcomeCounts from '../../components/OutcomeCounts';
+import QueryFallback from '../../components/QueryFallback';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import Section from '../../components/Section';
+import { useIsOffline } from '../../store/reachability';
+import { useResults, useResultsExport } from '../../store/results';
+import PushFunnel from '../Notifications/PushFunnel';
+import OfficialResults from './OfficialResults';
+import ResultsSummary from './ResultsSummary';
+
+const ExportButton = ({ results }) => {
+  const csvExport = useResultsExport(results);
+  const isOffline = useIsOffline();
+  return (
+    <>
+      {csvExport.error && (
+        <Notice tone="error" message={csvExport.error.message} />
+      )}
+      <Button
+        icon="tray-arrow-up"
+        disabled={isOffline}
+        isLoading={csvExport.isPending}
+        onPress={() => csvExport.mutate()}>
+        Export CSV
+      </Button>
+    </>
+  );
+};
+
+const ActionResults = ({ route }) => {
+  const { actionId } = route.params;
+  const query = useResults(actionId, { isFocused: useIsFocused() });
+  const isOffline = useIsOffline();
+  const results = query.data;
+  if (!results) {
+    return (
+      <Screen title="Results">
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+
+  const hasTargets = results.methods.some(method =>
+    CONTACT_METHODS.includes(method),
+  );
+  return (
+    <Screen title="Results" footer={<ExportButton results={results} />}>
+      <ScrollContent>
+        <Text variant="titleLarge">{results.title}</Text>
+        <ResultsSummary
+          results={results}
+          isStale={isOffline || query.isError}
+        />
+        <Section title="By method and outcome">
+          {results.counts.length > 0 ? (
+            <OutcomeCounts counts={results.counts} />
+          ) : (
+            <Notice message="Totals appear here as people take action." />
+          )}
+        </Section>
+        {hasTargets && <OfficialResults results={results} />}
+        <PushFunnel actionId={actionId} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default ActionResults;
