@@ -2,6 +2,7 @@ import { formatOfficialSalutation } from './officials.js';
 import { fillTemplate } from './placeholders.js';
 import { countCharacters, formatCount, formatQuantity } from './text.js';
 
+export const LETTER_METHODS = ['email', 'fax'];
 export const LETTER_STATUSES = ['queued', 'sent', 'failed'];
 
 /** Applies to the text that the user wrote. */
