@@ -49,9 +49,22 @@ export function freezeFeed(state) {
 
 export function unfreezeFeed(state) {
   const { pending } = state;
-  return pending
-    ? { items: pending.items, hasMore: pending.hasMore, pending: null }
-    : state;
+  if (!pending) {
+    return state;
+  }
+  // The copy on screen is kept: the app patches it when the user acts.
+  const items = pending.items.map(
+    item =>
+      state.items.find(
+        shownItem =>
+          shownItem.id === item.id && shownItem.shownAt === item.shownAt,
+      ) ?? item,
+  );
+  return { items, hasMore: pending.hasMore, pending: null };
+}
+
+export function isFeedState(data) {
+  return data.hasMore !== undefined && data.pending !== undefined;
 }
 
 /** Returns the state to store for offline use: the newest page. */

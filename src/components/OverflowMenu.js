@@ -1,19 +1,11 @@
 import { useState } from 'react';
 
-import Card from './Card';
 import IconButton from './IconButton';
-import Row from './Row';
-import Sheet from './Sheet';
+import MenuSheet from './MenuSheet';
 
 /** A "more" button that opens `items`, each `{ title, icon, onPress }`, in a sheet. */
 const OverflowMenu = ({ label = 'More options', title = label, items }) => {
   const [isOpen, setIsOpen] = useState(false);
-
-  const selectItem = item => {
-    setIsOpen(false);
-    item.onPress();
-  };
-
   return (
     <>
       <IconButton
@@ -22,18 +14,11 @@ const OverflowMenu = ({ label = 'More options', title = label, items }) => {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <Card hasRows>
-            {items.map(item => (
-              <Row
-                key={item.title}
-                title={item.title}
-                icon={item.icon}
-                onPress={() => selectItem(item)}
-              />
-            ))}
-          </Card>
-        </Sheet>
+        <MenuSheet
+          title={title}
+          items={items}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

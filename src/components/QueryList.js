@@ -13,9 +13,11 @@ const NO_ITEMS = [];
 const ListFooter = ({ query }) => (
   <View style={styles.footer}>
     {query.isFetchingNextPage && <Spinner />}
-    {query.isFetchNextPageError && !query.isFetching && (
+    {query.hasNextPage && !query.isFetchingNextPage && (
       <Button variant="text" onPress={() => query.fetchNextPage()}>
-        Couldn't load more. Try again
+        {query.isFetchNextPageError
+          ? "Couldn't load more. Try again"
+          : 'Show more'}
       </Button>
     )}
   </View>

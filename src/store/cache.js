@@ -1,5 +1,9 @@
 import { dehydrate, hydrate } from '@tanstack/react-query';
 import { DAY_MS } from '@townbell/common/constants.js';
+import {
+  isFeedState,
+  keepNewestPage,
+} from '@townbell/common/feeds/feedState.js';
 
 import { appStateAtom } from './deviceState';
 import { createUserAtom } from './session';
@@ -17,6 +21,9 @@ function shouldDehydrateQuery({ meta, state }) {
 }
 
 function keepFirstPage(data) {
+  if (isFeedState(data)) {
+    return keepNewestPage(data);
+  }
   return data?.pages
     ? {
         ...data,

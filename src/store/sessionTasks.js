@@ -3,6 +3,7 @@ import { startQueryCache } from './cache';
 import { startCompletionSync } from './completionSync';
 import { startCounterListener } from './counters';
 import { startEventNoticeListener } from './events';
+import { startFeedSync } from './feedSync';
 import { startFriendsListener } from './friends';
 import { startInstantAlertsManager } from './instantAlerts';
 import { startFollowerPrompt } from './notificationPermission';
@@ -31,6 +32,7 @@ export const SESSION_TASKS = [
   startEventNoticeListener,
   startFriendsListener,
   startLetterListener,
+  startFeedSync,
   startSubscriptionSender,
   startSocketManager,
 ];

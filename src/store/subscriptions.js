@@ -1,18 +1,26 @@
+import {
+  MAX_WATCHED_ACTION_COUNT,
+  SUBSCRIBABLE_FEEDS,
+} from '@townbell/common/schemas/subscriptions.js';
 import { CLIENT_EVENTS } from '@townbell/common/socketEvents.js';
 import { atom, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
+// Keeps a fast scroll within the server's limit on socket messages.
 const SEND_DELAY_MS = 300;
 
-/** One `{ feed }` or `{ actionId }` entry per mounted subscriber. */
+/** One `{ feed }` or `{ actionId }` entry per mounted subscriber, newest first. */
 const subscriptionsAtom = atom([]);
+
+/** The feeds whose live events the server has confirmed on this connection. */
+export const confirmedFeedsAtom = atom([]);
 
 /** Receives live events for a `feed` or an `actionId` while mounted. */
 export function useSubscription({ feed, actionId }) {
   const setSubscriptions = useSetAtom(subscriptionsAtom);
   useEffect(() => {
     const subscription = { feed, actionId };
-    setSubscriptions(subscriptions => [...subscriptions, subscription]);
+    setSubscriptions(subscriptions => [subscription, ...subscriptions]);
     return () =>
       setSubscriptions(subscriptions =>
         subscriptions.filter(other => other !== subscription),
@@ -35,14 +43,25 @@ export function startSubscriptionSender({ store, realtime }) {
     clearTimeout(sendTimer);
     sendTimer = null;
     const subscriptions = store.get(subscriptionsAtom);
-    realtime.emit(CLIENT_EVENTS.subscriptionsUpdate, {
-      feeds: listDistinctValues(subscriptions, 'feed'),
-      actionIds: listDistinctValues(subscriptions, 'actionId'),
-    });
+    const feeds = listDistinctValues(subscriptions, 'feed');
+    const actionIds = listDistinctValues(subscriptions, 'actionId');
+    realtime.emit(
+      CLIENT_EVENTS.subscriptionsUpdate,
+      {
+        feeds: feeds.filter(feed => SUBSCRIBABLE_FEEDS.includes(feed)),
+        actionIds: actionIds.slice(0, MAX_WATCHED_ACTION_COUNT),
+      },
+      ({ error }) => store.set(confirmedFeedsAtom, error ? [] : feeds),
+    );
+  }
+
+  function handleConnect() {
+    store.set(confirmedFeedsAtom, []);
+    sendSubscriptions();
   }
 
   return [
-    realtime.on('connect', sendSubscriptions),
+    realtime.on('connect', handleConnect),
     store.sub(subscriptionsAtom, () => {
       sendTimer ??= setTimeout(sendSubscriptions, SEND_DELAY_MS);
     }),

@@ -1,5 +1,42 @@
-import Screen from '../../components/Screen';
+import { useCallback } from 'react';
 
-const Community = () => <Screen isTab title="Community" />;
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import { useFeed } from '../../store/feeds';
+import { useMostActive } from '../../store/mostActive';
+import ActivityList from './ActivityList';
+import ConnectionPill from './ConnectionPill';
+import MostActive from './MostActive';
+
+const Community = ({ navigation }) => {
+  const { refetch: refetchFeed, ...feed } = useFeed('community');
+  const { data: actions = [], refetch: refetchActions } = useMostActive({
+    hasActivity: feed.data?.length > 0,
+  });
+  const refetch = useCallback(
+    options => Promise.all([refetchFeed(options), refetchActions(options)]),
+    [refetchFeed, refetchActions],
+  );
+
+  return (
+    <Screen isTab title="Community" actions={<ConnectionPill />}>
+      <ActivityList
+        feed={{ ...feed, refetch }}
+        header={actions.length > 0 ? <MostActive actions={actions} /> : null}
+        empty={
+          <EmptyState
+            icon="earth"
+            title="No public activity yet"
+            message="Calls, letters and signatures that people share publicly appear here as they happen.">
+            <Button onPress={() => navigation.navigate('ForYou')}>
+              Find an action
+            </Button>
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+};
 
 export default Community;

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount, formatQuantity } from '@townbell/common/text.js';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import Card from '../../components/Card';
+import { useActionCounters } from '../../store/counters';
+
+const MostActiveCard = ({ action }) => {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { completionCount } = useActionCounters(action);
+  const rise = action.hourlyRise + completionCount - action.completionCount;
+  const riseText =
+    rise > 0 ? `+${formatCount(rise)} this hour` : 'Quiet this hour';
+  const totalText = `${formatQuantity(completionCount, 'person', 'people')} took action`;
+
+  return (
+    <Card
+      aria-label={`${action.title}. ${totalText}. ${riseText}`}
+      onPress={() => navigation.navigate('Action', { actionId: action.id })}
+      style={styles.card}>
+      <View style={styles.texts}>
+        <Text
+          variant="headlineMedium"
+          style={[styles.total, { color: colors.primary }]}>
+          {formatCount(completionCount)}
+        </Text>
+        <Text variant="labelLarge" numberOfLines={2}>
+          {action.title}
+        </Text>
+        <Text
+          variant="bodySmall"
+          style={{ color: rise > 0 ? colors.done : colors.onSurfaceVariant }}>
+          {riseText}
+        </Text>
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { width: 236 },
+  texts: { gap: 4 },
+  total: { fontVariant: ['tabular-nums'] },
+});
+
+export default memo(MostActiveCard);
