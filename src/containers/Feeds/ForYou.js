@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { useFeed } from '../../store/feeds';
+import NotificationBell from '../Notifications/NotificationBell';
 import FeedList from './FeedList';
 
 const ForYou = ({ navigation }) => {
@@ -21,6 +22,7 @@ const ForYou = ({ navigation }) => {
             label="Discover organizations"
             onPress={openDiscover}
           />
+          <NotificationBell />
         </>
       }>
       <FeedList
