@@ -43,3 +43,13 @@ export function matchSeat(candidates) {
     district: candidates.length === 1 ? candidates[0].district : null,
   };
 }
+
+/** A seat is manual when the ZIP's `candidates` do not include it. */
+export function isManualSeat({ state, district }, candidates) {
+  const isOffered = candidates.some(
+    candidate =>
+      candidate.state === state &&
+      (district === null || candidate.district === district),
+  );
+  return state !== null && !isOffered;
+}

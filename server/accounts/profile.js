@@ -1,4 +1,4 @@
-import { matchSeat } from '@townbell/common/seats.js';
+import { isManualSeat, matchSeat } from '@townbell/common/seats.js';
 import { listDistricts } from '@townbell/common/states.js';
 
 import {
@@ -34,16 +34,6 @@ function resolveSeat(user, changes, candidates) {
     state === defaultSeat.state ? defaultSeat.district : null;
   const { district = defaultDistrict } = changes;
   return { state, district: district ?? findOnlyDistrict(state, candidates) };
-}
-
-/** A seat is manual when the ZIP table does not offer it. */
-function isManualSeat({ state, district }, candidates) {
-  const isOffered = candidates.some(
-    candidate =>
-      candidate.state === state &&
-      (district === null || candidate.district === district),
-  );
-  return state !== null && !isOffered;
 }
 
 async function updateSeat(transaction, user, changes) {

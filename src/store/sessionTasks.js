@@ -10,6 +10,7 @@ import { startFollowerPrompt } from './notificationPermission';
 import { startOpenedReporter } from './notificationPresses';
 import { startPushReceiver } from './pushReceiver';
 import { startLetterListener } from './letters';
+import { startMyOfficialsSync } from './officials';
 import { startReachabilityMonitor } from './reachability';
 import { startSocketManager } from './socketManager';
 import { startSubscriptionSender } from './subscriptions';
@@ -33,6 +34,7 @@ export const SESSION_TASKS = [
   startFriendsListener,
   startLetterListener,
   startFeedSync,
+  startMyOfficialsSync,
   startSubscriptionSender,
   startSocketManager,
 ];

@@ -1,1 +1,7 @@
-export default [];
+import Onboarding from './Onboarding';
+import SuggestedPublishers from './SuggestedPublishers';
+
+export default [
+  { name: 'Onboarding', component: Onboarding },
+  { name: 'SuggestedPublishers', component: SuggestedPublishers },
+];

@@ -47,6 +47,12 @@ function createPage(items) {
   return { items, nextCursor: null };
 }
 
+function createDelegation({ state, district }) {
+  const seat = { state, district };
+  const officials = OFFICIALS.filter(official => isOwnOfficial(official, seat));
+  return { ...createPage(officials), ...seat, vacantSeats: [], asOf: null };
+}
+
 function createNewUser(email) {
   return {
     id: randomUUID(),
@@ -88,10 +94,8 @@ function createHandlers({ codesByEmail, usersByEmail, usersByToken }) {
         DISTRICT_ZIPS.find(({ zip }) => zip === body.zip),
         body,
       ),
-    'GET /v1/me/officials': ({ user }) =>
-      createPage(OFFICIALS.filter(official => isOwnOfficial(official, user))),
-    'GET /v1/officials': ({ params }) =>
-      createPage(OFFICIALS.filter(official => isOwnOfficial(official, params))),
+    'GET /v1/me/officials': ({ user }) => createDelegation(user),
+    'GET /v1/officials': ({ params }) => createDelegation(params),
     'GET /v1/districts': ({ params }) =>
       createPage(DISTRICT_ZIPS.filter(({ zip }) => zip === params.zip)),
   };

@@ -1,0 +1,11 @@
+import Avatar from './Avatar';
+
+// A full name's second word is often a middle initial or a quoted nickname.
+const OfficialAvatar = ({ official, size }) => {
+  const [firstName] = official.name.split(' ');
+  return (
+    <Avatar isNeutral name={`${firstName} ${official.lastName}`} size={size} />
+  );
+};
+
+export default OfficialAvatar;

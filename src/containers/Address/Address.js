@@ -1,0 +1,31 @@
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { useToast } from '../../store/toast';
+import AddressFields from './AddressFields';
+import SaveProfileButton from './SaveProfileButton';
+import { useAddressForm } from './useAddressForm';
+
+const Address = ({ navigation }) => {
+  const showToast = useToast();
+  const form = useAddressForm({
+    isZipRequired: false,
+    onSaved() {
+      navigation.goBack();
+      showToast({ message: 'Name and address saved' });
+    },
+  });
+  useDiscardGuard(form);
+
+  return (
+    <Screen
+      title="Name and address"
+      footer={<SaveProfileButton form={form}>Save</SaveProfileButton>}>
+      <ScrollContent>
+        <AddressFields form={form} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default Address;

@@ -1,0 +1,81 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { profileChangesSchema } from '@townbell/common/schemas/profile.js';
+
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import SecondaryText from '../../components/SecondaryText';
+import { prefetchMyOfficials } from '../../store/officials';
+import { useProfileMutation } from '../../store/session';
+import AddressFields from './AddressFields';
+import NameField from './NameField';
+import SaveProfileButton from './SaveProfileButton';
+import { useAddressForm } from './useAddressForm';
+
+const PromptScreen = ({ title, message, form, children }) => {
+  useDiscardGuard(form);
+  return (
+    <Screen
+      title={title}
+      footer={<SaveProfileButton form={form}>Continue</SaveProfileButton>}>
+      <ScrollContent>
+        <SecondaryText variant="bodyLarge">{message}</SecondaryText>
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const NamePrompt = ({ onSaved }) => {
+  const profileMutation = useProfileMutation();
+  const form = useSchemaForm({
+    schema: profileChangesSchema,
+    defaultValues: { displayName: '' },
+    async onSubmit(changes) {
+      await profileMutation.mutateAsync(changes);
+      onSaved();
+    },
+  });
+  return (
+    <PromptScreen
+      title="Add your name"
+      message="We ask just once. Then you'll pick up where you left off."
+      form={form}>
+      <NameField
+        control={form.control}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </PromptScreen>
+  );
+};
+
+const AddressPrompt = ({ onSaved }) => {
+  const queryClient = useQueryClient();
+  const form = useAddressForm({
+    isZipRequired: true,
+    async onSaved() {
+      // The action that is waiting needs the officials as soon as it resumes.
+      await prefetchMyOfficials(queryClient);
+      onSaved();
+    },
+  });
+  return (
+    <PromptScreen
+      title="Add your name and ZIP"
+      message="Offices listen to their own constituents. We ask just once, then you'll pick up where you left off."
+      form={form}>
+      <AddressFields form={form} />
+    </PromptScreen>
+  );
+};
+
+/** Opened by useProfilePrompt, which resumes when this screen closes. */
+const ProfilePrompt = ({ navigation, route }) => {
+  const Prompt = route.params.needsZip ? AddressPrompt : NamePrompt;
+  return <Prompt onSaved={() => navigation.goBack()} />;
+};
+
+export default ProfilePrompt;

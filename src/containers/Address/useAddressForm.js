@@ -1,0 +1,98 @@
+import { allowBlank, zipSchema } from '@townbell/common/schemas/fields.js';
+import { profileChangesSchema } from '@townbell/common/schemas/profile.js';
+import { matchSeat } from '@townbell/common/seats.js';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useDistricts } from '../../store/officials';
+import { useProfileMutation, useUser } from '../../store/session';
+import { getDefaultDistrict } from '../../utils/seats';
+
+function createFormSchema(isZipRequired) {
+  return profileChangesSchema
+    .extend({
+      zip: isZipRequired ? zipSchema : allowBlank(zipSchema),
+      isChoicePending: z.boolean(),
+    })
+    .refine(values => !values.isChoicePending, {
+      path: ['district'],
+      message: 'Choose your district.',
+    })
+    .refine(values => values.zip === null || values.state !== null, {
+      path: ['state'],
+      message: 'Choose your state.',
+    });
+}
+
+function suggestSeat({ items: candidates, suggestedState }) {
+  return candidates.length > 0
+    ? matchSeat(candidates)
+    : { state: suggestedState, district: getDefaultDistrict(suggestedState) };
+}
+
+function setSeatValues(setValue, { state, district, isChoicePending = false }) {
+  setValue('state', state, { shouldDirty: true });
+  setValue('district', district, { shouldDirty: true });
+  setValue('isChoicePending', isChoicePending);
+}
+
+/**
+ * The form for name, street, ZIP, state and district. It looks up each complete
+ * ZIP and proposes a seat; `isLookupPending` is true until it has.
+ */
+export function useAddressForm({ isZipRequired, onSaved }) {
+  const user = useUser();
+  const profileMutation = useProfileMutation();
+  const form = useSchemaForm({
+    schema: createFormSchema(isZipRequired),
+    defaultValues: {
+      displayName: user.displayName ?? '',
+      street: user.street ?? '',
+      zip: user.zip ?? '',
+      state: user.state,
+      district: user.district,
+      isChoicePending: false,
+    },
+    async onSubmit({ isChoicePending, state, district, ...profile }) {
+      await profileMutation.mutateAsync(
+        profile.zip ? { ...profile, state, district } : profile,
+      );
+      await onSaved();
+    },
+  });
+  const { control, setValue, clearErrors } = form;
+
+  const zipText = useWatch({ control, name: 'zip' });
+  const zip = zipSchema.safeParse(zipText).data ?? null;
+  const lookupQuery = useDistricts(zip);
+  const lookup = lookupQuery.data;
+  // The ZIP that the form's state and district belong to.
+  const [seatZip, setSeatZip] = useState(user.zip);
+
+  useEffect(() => {
+    if (lookup && zip !== seatZip) {
+      setSeatZip(zip);
+      setSeatValues(setValue, {
+        ...suggestSeat(lookup),
+        isChoicePending: lookup.items.length > 1,
+      });
+      clearErrors(['state', 'district']);
+      // The result appears below the ZIP field, where the keyboard is.
+      Keyboard.dismiss();
+    }
+  }, [lookup, zip, seatZip, setValue, clearErrors]);
+
+  return {
+    ...form,
+    zip,
+    lookupQuery,
+    isLookupPending: zip !== null && (!lookup || zip !== seatZip),
+    selectSeat(seat) {
+      setSeatValues(setValue, seat);
+      clearErrors(['state', 'district']);
+    },
+  };
+}
