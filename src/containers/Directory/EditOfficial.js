@@ -1,0 +1,147 @@
+import { formatOfficialName } from '@townbell/common/officials.js';
+import { officialSchema } from '@townbell/common/schemas/officials.js';
+import { useController } from 'react-hook-form';
+import { Text } from 'react-native-paper';
+import { z } from 'zod';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import TextField from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import SecondaryText from '../../components/SecondaryText';
+import SwitchRow from '../../components/SwitchRow';
+import { useConfirmation } from '../../store/confirmation';
+import { useOfficialMutation } from '../../store/directory';
+import { useIsOffline } from '../../store/reachability';
+import { useToast } from '../../store/toast';
+import ContactFields from './ContactFields';
+import OfficeFields from './OfficeFields';
+import { buildFormValues } from './officialFormValues';
+import SeatFields from './SeatFields';
+
+// The hidden district field keeps its value while the chamber is Senate.
+const formSchema = z.preprocess(
+  values =>
+    values.chamber === 'senate' ? { ...values, district: null } : values,
+  officialSchema,
+);
+
+function buildDeactivationQuestion(official) {
+  return {
+    title: `Deactivate ${formatOfficialName(official)}?`,
+    message:
+      'Nobody will be able to contact them through Townbell, and their seat will show as vacant.',
+    confirmLabel: 'Deactivate',
+    isDestructive: true,
+  };
+}
+
+const Heading = props => (
+  <Text role="heading" variant="titleLarge" {...props} />
+);
+
+const ActiveField = ({ control }) => {
+  const { field } = useController({ control, name: 'active' });
+  return (
+    <Card hasRows>
+      <SwitchRow
+        title="Active"
+        description="Turn off when they leave office."
+        value={field.value}
+        onValueChange={field.onChange}
+      />
+    </Card>
+  );
+};
+
+const EditOfficial = ({ navigation, route }) => {
+  const { official } = route.params;
+  const officialMutation = useOfficialMutation(official?.id);
+  const requestConfirmation = useConfirmation();
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const form = useSchemaForm({
+    schema: formSchema,
+    defaultValues: buildFormValues(official),
+    async onSubmit(fields) {
+      const isDeactivation = official?.active && !fields.active;
+      if (
+        isDeactivation &&
+        !(await requestConfirmation(buildDeactivationQuestion(official)))
+      ) {
+        return;
+      }
+      const savedOfficial = await officialMutation.mutateAsync(fields);
+      navigation.goBack();
+      showToast({ message: `Saved ${formatOfficialName(savedOfficial)}` });
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const { errors, isSubmitting } = form.formState;
+  // A picker cannot take focus, so its error may be off screen.
+  const footerError = errors.root ?? errors.state ?? errors.district;
+
+  const footer = (
+    <>
+      {footerError && <Notice tone="error" message={footerError.message} />}
+      <Button
+        disabled={isOffline}
+        isLoading={isSubmitting}
+        onPress={form.submitForm}>
+        Save
+      </Button>
+    </>
+  );
+
+  return (
+    <Screen
+      title={official ? 'Edit official' : 'Add an official'}
+      footer={footer}>
+      <ScrollContent>
+        {official && <ActiveField control={control} />}
+        <TextField
+          control={control}
+          name="name"
+          label="Full name"
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="lastName"
+          label="Last name"
+          hint="Follows the title in scripts and letters."
+          autoCapitalize="words"
+        />
+        <SeatFields form={form} />
+        <TextField
+          control={control}
+          name="party"
+          label="Party"
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="bioguideId"
+          label="Bioguide ID (optional)"
+          hint="Lets an import recognize this member."
+          autoCapitalize="characters"
+        />
+        <Heading>Contacts</Heading>
+        <SecondaryText>
+          All are optional. Imports keep the contacts and offices that you
+          change here.
+        </SecondaryText>
+        <ContactFields control={control} />
+        <Heading>District offices</Heading>
+        <OfficeFields control={control} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default EditOfficial;
