@@ -45,3 +45,6 @@ CREATE TABLE devices (
   -- The id that the app generates once per installation.
   token text NOT NULL UNIQUE
 );
+
+-- A push crosses processes with thousands of random ids, which do not compress.
+ALTER TABLE socket_io_attachments ALTER COLUMN payload SET STORAGE EXTERNAL;

@@ -1,22 +1,31 @@
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { getUserRoom } from '../platform/sockets.js';
 import { bindDevice } from './devices.js';
 
+function isSamePush(left, right) {
+  return (
+    left.title === right.title &&
+    left.body === right.body &&
+    isDeepStrictEqual(left.data, right.data)
+  );
+}
+
 /** The PushGateway that delivers over the server's own sockets. */
 export function createSocketPushGateway(context) {
-  const batchesByPayload = new Map();
+  let openBatch = null;
 
-  // Each emit crosses PostgreSQL, so sends of one payload share a single emit.
-  function createBatch(batchKey, push) {
+  // Each emit crosses PostgreSQL, so consecutive sends of one push share an emit.
+  function createBatch(push) {
     const rooms = [];
     const emission = waitForImmediate().then(() => {
-      batchesByPayload.delete(batchKey);
+      openBatch = null;
       context.io.to(rooms).emit(SERVER_EVENTS.pushNew, push);
     });
-    return { rooms, emission };
+    return { push, rooms, emission };
   }
 
   return {
@@ -25,13 +34,11 @@ export function createSocketPushGateway(context) {
 
     send(userId, title, body, data) {
       const push = { title, body, data };
-      const batchKey = JSON.stringify(push);
-      if (!batchesByPayload.has(batchKey)) {
-        batchesByPayload.set(batchKey, createBatch(batchKey, push));
+      if (!openBatch || !isSamePush(openBatch.push, push)) {
+        openBatch = createBatch(push);
       }
-      const { rooms, emission } = batchesByPayload.get(batchKey);
-      rooms.push(getUserRoom(userId));
-      return emission;
+      openBatch.rooms.push(getUserRoom(userId));
+      return openBatch.emission;
     },
   };
 }
