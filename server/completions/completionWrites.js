@@ -89,7 +89,7 @@ export async function setCompletionVisibility(
     updateCompletions(
       context,
       transaction,
-      sql`id = ${completionId} AND user_id = ${userId}`,
+      sql`user_id = ${userId} AND (id = ${completionId} OR ${completionId} = ANY(redial_ids))`,
       { visibility },
     ),
   );

@@ -82,3 +82,15 @@ test('a time in the future is clamped to now', async () => {
 
   expect(body.occurredAt).toBe(body.createdAt);
 });
+
+test("a redial's id changes the visibility of the call that it improved", async () => {
+  const redial = { id: randomUUID(), outcome: 'done' };
+  const { body: first } = await postCall({ outcome: 'no_answer' });
+  await postCall(redial).expect(201);
+
+  const { body } = await scenario.user.patch(`/v1/completions/${redial.id}`, {
+    visibility: 'private',
+  });
+
+  expect(body).toMatchObject({ id: first.id, visibility: 'private' });
+});
