@@ -3,7 +3,7 @@ import { fillTemplate } from './placeholders.js';
 const COMPOSER_URL = 'https://x.com/intent/tweet';
 
 /** Rewrites `template` so that it has one `{handle}`, and not at its start. */
-function normalizeMentions(template, official) {
+export function buildTweetTemplate(template, official) {
   // Editors also type "@{handle}", or spell out a specific target's handle.
   const mentionPattern = new RegExp(
     `@?\\{handle\\}|@${official.socialHandle}\\b`,
@@ -19,7 +19,7 @@ function normalizeMentions(template, official) {
 
 /** Fills `template` so that it mentions the handle of `official` exactly once. */
 export function buildTweetText(template, { user, official }) {
-  return fillTemplate(normalizeMentions(template, official), {
+  return fillTemplate(buildTweetTemplate(template, official), {
     user,
     official,
   });

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 
 import ConfirmationDialog from './components/ConfirmationDialog';
 import PendingLinkOpener from './components/PendingLinkOpener';
+import ContactPrompt from './containers/Action/ContactPrompt';
 import actionScreens from './containers/Action/screens';
 import SharePrompt from './containers/Action/SharePrompt';
 import addressScreens from './containers/Address/screens';
@@ -65,6 +66,7 @@ const Routes = () => {
         screens={user.isOnboarded ? MAIN_SCREENS : onboardingScreens}
       />
       {user.isOnboarded && <PendingLinkOpener screens={MAIN_SCREENS} />}
+      <ContactPrompt />
       <SharePrompt />
       <ConfirmationDialog />
     </Fragment>

@@ -64,11 +64,16 @@ export function useSignPetition(actionId) {
 
   return async function signPetition(signature) {
     try {
-      const completion = await createCompletion(actionId, {
+      const result = await createCompletion(actionId, {
         ...signature,
         id,
         method: 'petition',
       });
+      // A retry returns the first attempt, which can have another visibility.
+      const completion =
+        result.visibility === signature.visibility
+          ? result
+          : await patchCompletion(id, { visibility: signature.visibility });
       cacheCompletions(queryClient, [completion]);
       return completion;
     } catch (error) {

@@ -1,6 +1,7 @@
 import { startActionListener } from './actions';
 import { startQueryCache } from './cache';
 import { startCompletionSync } from './completionSync';
+import { startContactRecovery } from './contactFlow';
 import { startCounterListener } from './counters';
 import { startEventNoticeListener } from './events';
 import { startFeedSync } from './feedSync';
@@ -29,6 +30,7 @@ export const SESSION_TASKS = [
   startInstantAlertsManager,
   startActionListener,
   startCompletionSync,
+  startContactRecovery,
   startCounterListener,
   startEventNoticeListener,
   startFriendsListener,

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { getActionState } from '@townbell/common/actionState.js';
+import { signatureSchema } from '@townbell/common/schemas/completions.js';
+import { useState } from 'react';
+import { Text } from 'react-native-paper';
+
+import Button from '../../components/Button';
+import FormError from '../../components/forms/FormError';
+import TextField from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Notice from '../../components/Notice';
+import QueryFallback from '../../components/QueryFallback';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import VisibilityPicker from '../../components/VisibilityPicker';
+import { useAction } from '../../store/actions';
+import { useSignPetition } from '../../store/completions';
+import { useCompletionToast } from '../../store/completionToast';
+import { useCurrentTime } from '../../store/currentTime';
+import { useIsOffline } from '../../store/reachability';
+import { useUser } from '../../store/session';
+import PetitionSection from './PetitionSection';
+
+const TITLE = 'Sign the petition';
+
+const SignatureForm = ({ action, initialVisibility }) => {
+  const navigation = useNavigation();
+  const user = useUser();
+  const isOffline = useIsOffline();
+  const isOpen = getActionState(action, useCurrentTime()) === 'published';
+  const signPetition = useSignPetition(action.id);
+  const showCompletionToast = useCompletionToast();
+  const [visibility, setVisibility] = useState(initialVisibility);
+
+  const { control, formState, submitForm } = useSchemaForm({
+    schema: signatureSchema,
+    defaultValues: { name: user.displayName, zip: user.zip ?? '' },
+    async onSubmit(signature) {
+      const completion = await signPetition({ ...signature, visibility });
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+      showCompletionToast({
+        message: 'Thanks for signing!',
+        completionIds: [completion.id],
+        visibility,
+      });
+    },
+  });
+
+  const footer = (
+    <>
+      <VisibilityPicker value={visibility} onChange={setVisibility} />
+      <Button
+        icon="signature-freehand"
+        disabled={isOffline || !isOpen}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}>
+        Sign
+      </Button>
+    </>
+  );
+
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <ScrollContent>
+        <Text variant="headlineSmall">{action.title}</Text>
+        {isOpen ? (
+          <FormError control={control} />
+        ) : (
+          <Notice icon="lock-outline" message="This petition has closed." />
+        )}
+        <TextField
+          control={control}
+          name="name"
+          label="Your name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="zip"
+          label="ZIP code"
+          hint="Feeds never show your ZIP code."
+          autoComplete="postal-code"
+          inputMode="numeric"
+        />
+        <PetitionSection action={action} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const SignPetition = ({ route }) => {
+  const { actionId, visibility } = route.params;
+  const query = useAction(actionId);
+  return query.data ? (
+    <SignatureForm action={query.data} initialVisibility={visibility} />
+  ) : (
+    <Screen title={TITLE}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+};
+
+export default SignPetition;

@@ -1,0 +1,80 @@
+import { formatOfficialSalutation } from '@townbell/common/officials.js';
+import { isAllowedDonationUrl } from '@townbell/common/urls.js';
+
+import { hasSigned } from '../../utils/completions';
+import { METHOD_LABELS } from '../../utils/labels';
+import {
+  CONTACT_CHANNELS,
+  isChannelOffered,
+  planContacts,
+} from '../../utils/targets';
+
+export const CHANNEL_LABELS = {
+  ...METHOD_LABELS,
+  website: { name: 'Write on their website', icon: 'web' },
+  petition: { ...METHOD_LABELS.petition, name: 'Sign' },
+  donate: { ...METHOD_LABELS.donate, name: 'Donate' },
+};
+
+function getCallLabel({ officials, reachableCount, isRetry }) {
+  const callCount = officials.length;
+  if (callCount === 0) {
+    return 'Call';
+  }
+  if (callCount === 1) {
+    return `${isRetry ? 'Redial' : 'Call'} ${formatOfficialSalutation(officials[0])}`;
+  }
+  if (isRetry) {
+    return `Redial the ${callCount} who didn't answer`;
+  }
+  if (callCount < reachableCount) {
+    return `Call the other ${callCount}`;
+  }
+  return callCount === 2 ? 'Call both' : `Call all ${callCount}`;
+}
+
+function buildButton(
+  channel,
+  { label = CHANNEL_LABELS[channel].name, isDone = false } = {},
+) {
+  return {
+    channel,
+    label,
+    isDone,
+    icon: isDone ? 'check' : CHANNEL_LABELS[channel].icon,
+  };
+}
+
+function listContactButtons(participation) {
+  const { action, user } = participation;
+  // Without an address, each button asks for it and then carries on.
+  if (action.targetMode === 'my_officials' && !user.state) {
+    return CONTACT_CHANNELS.filter(
+      channel => channel !== 'website' && isChannelOffered(action, channel),
+    ).map(channel => buildButton(channel));
+  }
+  return CONTACT_CHANNELS.flatMap(channel => {
+    const plan = planContacts(channel, participation);
+    const button = buildButton(channel, {
+      label: channel === 'call' ? getCallLabel(plan) : undefined,
+      isDone: plan.officials.length === 0,
+    });
+    return plan.reachableCount > 0 ? [button] : [];
+  });
+}
+
+/** Lists `{ channel, label, icon, isDone }` for each method that can work, main one first. */
+export function listChannelButtons(participation) {
+  const { action } = participation;
+  const buttons = listContactButtons(participation);
+  if (action.methods.includes('petition')) {
+    buttons.push(buildButton('petition', { isDone: hasSigned(action) }));
+  }
+  if (
+    action.methods.includes('donate') &&
+    isAllowedDonationUrl(action.donateUrl, action.publisher.domains)
+  ) {
+    buttons.push(buildButton('donate'));
+  }
+  return buttons;
+}
