@@ -4,10 +4,9 @@ import { IMPORT_OPTIONS } from '../server/commands/import.js';
 import { runCommand } from '../server/platform/commandLine.js';
 import { withClient } from '../server/platform/database.js';
 import { OperatorError } from '../server/platform/errors.js';
-import { getDatabaseUrl } from './databases.js';
+import { DEV_DATABASE_NAME, getDatabaseUrl } from './databases.js';
 import { importOverSeed } from './seed/importOverSeed.js';
 
-const DEV_DATABASE_NAME = 'townbell_dev';
 const USAGE =
   'Usage: npm run dev:import -- FILE… [--dry-run] [--as-of YYYY-MM-DD] [--yes]';
 
