@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 
 import {
   acceptFriendRequest,
@@ -29,6 +30,8 @@ export function useRelationshipActions({ id, displayName }) {
   });
 
   const createAction = (sendRequest, message, question) => async () => {
+    // The search field's keyboard would cover the toast.
+    Keyboard.dismiss();
     if (!question || (await requestConfirmation(question))) {
       mutate({ sendRequest, message });
     }

@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
+import { useProfilePrompt } from '../../components/useProfilePrompt';
 import { useIsOffline } from '../../store/reachability';
 import { useRelationshipActions } from '../../store/relationshipActions';
 import { SCREEN_MARGIN } from '../../theme';
@@ -14,6 +15,13 @@ const PersonRow = ({ person, description }) => {
   const { displayName, relationship } = person;
   const actions = useRelationshipActions(person);
   const isDisabled = useIsOffline() || actions.isPending;
+  const requestProfile = useProfilePrompt();
+
+  const addFriend = async () => {
+    if (await requestProfile()) {
+      actions.addFriend();
+    }
+  };
 
   return (
     <View>
@@ -29,7 +37,7 @@ const PersonRow = ({ person, description }) => {
                 icon="account-plus"
                 label={`Add ${displayName} as a friend`}
                 disabled={isDisabled}
-                onPress={actions.addFriend}
+                onPress={addFriend}
               />
             )}
             <PersonMenu person={person} actions={actions} />
