@@ -10,7 +10,7 @@ import {
   stateSchema,
 } from './fields.js';
 
-export const MAX_EVENT_TITLE_LENGTH = 120;
+const MAX_EVENT_TITLE_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 5000;
 const MAX_VENUE_LENGTH = 200;
 const MAX_CAPACITY = 1_000_000;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, idSchema } from './fields.js';
 
-export const MAX_REPORT_REASON_LENGTH = 1000;
+const MAX_REPORT_REASON_LENGTH = 1000;
 
 export const reportSchema = z.object({
   targetType: z.enum(['action', 'event', 'user']),
