@@ -1,5 +1,3 @@
-import { STATES } from '@townbell/common/states.js';
-
 export const METHOD_LABELS = {
   call: { name: 'Call', pastTense: 'called', icon: 'phone' },
   email: { name: 'Email', pastTense: 'emailed', icon: 'email-outline' },
@@ -45,7 +43,3 @@ export const PUBLISHER_TYPE_LABELS = {
   organization: 'Organization',
   official: 'Official’s office',
 };
-
-export const STATE_OPTIONS = Object.entries(STATES).map(
-  ([value, { name }]) => ({ value, label: name }),
-);

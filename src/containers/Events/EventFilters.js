@@ -8,7 +8,7 @@ import OptionPicker from '../../components/forms/OptionPicker';
 import IconButton from '../../components/IconButton';
 import { SCREEN_MARGIN } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { STATE_OPTIONS } from '../../utils/labels';
+import { STATE_OPTIONS } from '../../utils/seats';
 
 /** `state` and `fromDate` are null when they do not filter. */
 const EventFilters = ({ state, fromDate, onStateChange, onFromDateChange }) => {

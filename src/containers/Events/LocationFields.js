@@ -3,7 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import ChipsField from '../../components/forms/ChipsField';
 import SelectField from '../../components/forms/SelectField';
 import TextField from '../../components/forms/TextField';
-import { STATE_OPTIONS } from '../../utils/labels';
+import { STATE_OPTIONS } from '../../utils/seats';
 
 const LOCATION_OPTIONS = [
   { value: false, label: 'In person', icon: 'map-marker-outline' },

@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import { useConfirmation } from '../../store/confirmation';
+import { useConfirmedMutation } from '../../store/confirmedMutation';
 import { useIsOffline } from '../../store/reachability';
 import { useResolutionMutation } from '../../store/reports';
 
@@ -8,65 +8,63 @@ const SANCTIONS = {
   action: {
     operation: 'remove',
     label: 'Remove',
+    successMessage: 'Removed from Townbell',
     effect: 'It will leave every feed, and nobody can act on it.',
   },
   event: {
     operation: 'remove',
     label: 'Remove',
+    successMessage: 'Removed from Townbell',
     effect:
       'It will leave every list. If it is still to come, everyone who RSVPed will be notified.',
   },
   user: {
     operation: 'suspend',
     label: 'Suspend',
+    successMessage: 'Account suspended',
     effect:
       'They will be signed out for good, lose their RSVPs and leave every feed.',
   },
 };
 
 const ResolutionButtons = ({ report }) => {
-  const { operation, label, effect } = SANCTIONS[report.targetType];
-  const dismissal = useResolutionMutation(report.id, 'dismiss');
-  const sanction = useResolutionMutation(report.id, operation);
-  const isOffline = useIsOffline();
-  const requestConfirmation = useConfirmation();
+  const { operation, label, effect, successMessage } =
+    SANCTIONS[report.targetType];
+  const mutation = useResolutionMutation(report.id);
+  const confirmAndMutate = useConfirmedMutation(mutation);
+  const isDisabled = useIsOffline() || mutation.isPending;
 
-  const confirmDismissal = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Dismiss this report?',
-      message: 'It will leave the queue, and nothing else will change.',
-      confirmLabel: 'Dismiss',
+  const confirmDismissal = () =>
+    confirmAndMutate({
+      question: {
+        title: 'Dismiss this report?',
+        message: 'It will leave the queue, and nothing else will change.',
+        confirmLabel: 'Dismiss',
+      },
+      variables: 'dismiss',
+      successMessage: 'Report dismissed',
     });
-    if (isConfirmed) {
-      dismissal.mutate();
-    }
-  };
 
-  const confirmSanction = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `${label} “${report.target.name}”?`,
-      message: `${effect} This can't be undone.`,
-      confirmLabel: label,
-      isDestructive: true,
+  const confirmSanction = () =>
+    confirmAndMutate({
+      question: {
+        title: `${label} “${report.target.name}”?`,
+        message: `${effect} This can't be undone.`,
+        confirmLabel: label,
+        isDestructive: true,
+      },
+      variables: operation,
+      successMessage,
     });
-    if (isConfirmed) {
-      sanction.mutate();
-    }
-  };
 
   return (
     <ButtonRow>
-      <Button
-        variant="tonal"
-        disabled={isOffline || sanction.isPending}
-        isLoading={dismissal.isPending}
-        onPress={confirmDismissal}>
+      <Button variant="tonal" disabled={isDisabled} onPress={confirmDismissal}>
         Dismiss
       </Button>
       <Button
         variant="dangerText"
-        disabled={isOffline || dismissal.isPending}
-        isLoading={sanction.isPending}
+        disabled={isDisabled}
         onPress={confirmSanction}>
         {label}
       </Button>
