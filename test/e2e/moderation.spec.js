@@ -1,0 +1,46 @@
+import { buildEventLink } from '@townbell/common/links.js';
+
+import { createEvent } from '../support/fixtures/events.js';
+import { createPublisher } from '../support/fixtures/publishers.js';
+import { createUser } from '../support/fixtures/users.js';
+import {
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from './support/phone.js';
+import { expect, test } from './support/test.js';
+
+test('an admin removes an event that a citizen reported', async ({
+  server,
+  openPhone,
+}) => {
+  const event = await createEvent(server, await createPublisher(server));
+  const citizen = await createUser(server);
+  const citizenPhone = await openPhone(citizen, {
+    link: buildEventLink(event.id),
+  });
+  await pressButton(citizenPhone, 'More options');
+  await pressDialogButton(citizenPhone, 'Report');
+  await fillField(citizenPhone, "What's wrong?", 'This venue does not exist.');
+  await pressButton(citizenPhone, 'Send report');
+  await expect(findButton(citizenPhone, 'Going')).toBeVisible();
+  await expect(findText(citizenPhone, 'Report sent')).toBeVisible();
+
+  const adminPhone = await openPhone(
+    await createUser(server, { role: 'admin' }),
+  );
+  await openTab(adminPhone, 'Me');
+  await pressButton(adminPhone, 'Admin Console');
+  await pressButton(adminPhone, /^Reports/);
+  await expect(
+    findText(adminPhone, 'This venue does not exist.'),
+  ).toBeVisible();
+  await pressButton(adminPhone, 'Remove');
+  await pressDialogButton(adminPhone, 'Remove');
+
+  await expect(findText(adminPhone, 'No open reports')).toBeVisible();
+  expect((await citizen.get(`/v1/events/${event.id}`)).status).toBe(404);
+});
