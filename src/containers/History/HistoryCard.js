@@ -30,7 +30,7 @@ const HistoryCard = ({ item }) => {
     <EntryCard entry={entry} status={status}>
       <EntryVisibility entry={entry} disabled={isOffline} />
       {LETTER_STATUSES.includes(item.outcome) && (
-        <Button variant="text" onPress={openLetter}>
+        <Button variant="text" style={styles.textButton} onPress={openLetter}>
           View letter
         </Button>
       )}
@@ -44,6 +44,8 @@ const HistoryCard = ({ item }) => {
 };
 
 const styles = StyleSheet.create({
+  // Cancels the button's padding, so that its label aligns with the card's content.
+  textButton: { marginHorizontal: -16 },
   retry: { width: '100%', gap: 8, paddingBottom: 12 },
 });
 

@@ -1,1 +1,3 @@
-export default [];
+import Letter from './Letter';
+
+export default [{ name: 'Letter', component: Letter }];
