@@ -55,15 +55,15 @@ export function selectAudience(feed, authorId) {
 }
 
 /**
- * SQL condition: `feed` shows the row of `table` when it has `visibility`. The
+ * SQL condition: `feed` shows `completions` when it has `visibility`. The
  * shown-at column is null for a letter that has not been sent.
  */
 export function matchSharedCompletion(
   feed,
-  { table = raw('completions'), visibility = sql`${table}.visibility` } = {},
+  visibility = raw('completions.visibility'),
 ) {
   const { visibilities, shownAtColumn } = AUDIENCES[feed];
-  return sql`(${visibility} IN ${visibilities} AND ${table}.${shownAtColumn} IS NOT NULL)`;
+  return sql`(${visibility} IN ${visibilities} AND completions.${shownAtColumn} IS NOT NULL)`;
 }
 
 /** SQL condition: friends see the RSVPs of `users` to `events`. */
@@ -71,32 +71,33 @@ export const IS_SHARED_RSVP = sql`
   users.visibility_default IN ${AUDIENCES.friends.visibilities}
   AND ${IS_ACTIVE_USER} AND ${IS_LISTED_EVENT}`;
 
-/**
- * Selects one row per person and action from the completions that `feed` shows.
- * The earliest of those completions gives the row its position.
- */
-export function selectCompletionActivities(feed) {
-  const { shownAtColumn } = AUDIENCES[feed];
-  const sharedSiblings = sql`
-    FROM completions siblings
-    WHERE siblings.user_id = completions.user_id AND siblings.action_id = completions.action_id
-      AND ${matchSharedCompletion(feed, { table: raw('siblings') })}`;
+/** Selects, from an index, the completions at which a row of `feed` can stand. */
+export function selectRowCandidates(feed) {
   return sql`
-    SELECT completions.participant_id AS id, completions.${shownAtColumn} AS shown_at,
+    SELECT participant_id AS id, ${AUDIENCES[feed].shownAtColumn} AS shown_at,
+      user_id, action_id, completions.id AS source_id
+    FROM completions WHERE ${matchSharedCompletion(feed)}`;
+}
+
+/**
+ * Selects the row, if any, that `feed` shows for the `user_id` and `action_id` of
+ * `outerTable`. Its earliest shown completion, `source_id`, gives it its position.
+ */
+export function selectCompletionActivity(feed, outerTable) {
+  return sql`
+    SELECT completions.participant_id AS id, completions.${AUDIENCES[feed].shownAtColumn} AS shown_at,
       completions.user_id, users.display_name, completions.action_id AS subject_id, actions.title,
-      completions.id AS source_id,
-      (SELECT json_agg(siblings.method) ${sharedSiblings}) AS methods,
+      completions.id AS source_id, json_agg(completions.method) OVER () AS methods,
       NULL AS rsvp_status
     FROM completions
     JOIN users ON users.id = completions.user_id
     JOIN actions ON actions.id = completions.action_id
-    WHERE ${matchSharedCompletion(feed)} AND ${IS_ACTIVE_USER} AND ${IS_LISTED_ACTION}
-      AND NOT EXISTS (
-        SELECT ${sharedSiblings}
-          AND (siblings.${shownAtColumn}, siblings.id) < (completions.${shownAtColumn}, completions.id))`;
+    WHERE completions.user_id = ${outerTable}.user_id AND completions.action_id = ${outerTable}.action_id
+      AND ${matchSharedCompletion(feed)} AND ${IS_ACTIVE_USER} AND ${IS_LISTED_ACTION}
+    ORDER BY shown_at, source_id LIMIT 1`;
 }
 
-/** Selects the RSVPs that friends see, with selectCompletionActivities' columns. */
+/** Selects the RSVPs that friends see, with selectCompletionActivity's columns. */
 export const RSVP_ACTIVITIES = sql`
   SELECT rsvps.id, rsvps.created_at AS shown_at,
     rsvps.user_id, users.display_name, rsvps.event_id AS subject_id, events.title,

@@ -9,3 +9,6 @@ CREATE INDEX completions_in_friends_feed ON completions (user_id, friends_shown_
   WHERE visibility IN ('public', 'friends') AND friends_shown_at IS NOT NULL;
 
 CREATE INDEX participants_by_time ON participants (created_at) INCLUDE (action_id);
+
+CREATE INDEX friends_by_requester ON friendships (requester_id, addressee_id) WHERE status = 'accepted';
+CREATE INDEX friends_by_addressee ON friendships (addressee_id, requester_id) WHERE status = 'accepted';

@@ -5,18 +5,12 @@ import {
   matchSharedCompletion,
   RSVP_ACTIVITIES,
   selectAudience,
-  selectCompletionActivities,
+  selectCompletionActivity,
 } from '../audience.js';
 
 /** Returns the distinct values of `key` among the `changes` that have it. */
 export function collectIds(changes, key) {
   return [...new Set(changes.map(change => change[key]).filter(Boolean))];
-}
-
-function selectRowOfChangedCompletion(feed) {
-  return sql`
-    SELECT * FROM (${selectCompletionActivities(feed)}) activities
-    WHERE user_id = changed.user_id AND subject_id = changed.action_id LIMIT 1`;
 }
 
 /**
@@ -33,7 +27,7 @@ export function findChangedCompletionRows(database, feed, changes) {
       WHERE user_id = ANY(${collectIds(changes, 'authorId')}) AND ${matchSharedCompletion(feed)}
     )
     SELECT activity.*, ${selectAudience(feed, raw('changed.user_id'))} AS audience
-    FROM changed CROSS JOIN LATERAL (${selectRowOfChangedCompletion(feed)}) activity`);
+    FROM changed CROSS JOIN LATERAL (${selectCompletionActivity(feed, raw('changed'))}) activity`);
 }
 
 export function findChangedRsvpRows(database, changes) {
@@ -62,7 +56,7 @@ export function findNarrowedRows(database, feed, changes) {
     )
     SELECT activity.*, changed.participant_id AS activity_id, changed.user_id AS author_id,
       ${selectAudience(feed, raw('changed.user_id'))} AS audience
-    FROM changed LEFT JOIN LATERAL (${selectRowOfChangedCompletion(feed)}) activity ON true`);
+    FROM changed LEFT JOIN LATERAL (${selectCompletionActivity(feed, raw('changed'))}) activity ON true`);
 }
 
 /** Returns `{ activityId, authorId, audience }` for cancelled RSVPs that friends saw. */
