@@ -1,6 +1,5 @@
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
 import { useToast } from '../../store/toast';
 import AddressFields from './AddressFields';
 import SaveProfileButton from './SaveProfileButton';
@@ -21,9 +20,7 @@ const Address = ({ navigation }) => {
     <Screen
       title="Name and address"
       footer={<SaveProfileButton form={form}>Save</SaveProfileButton>}>
-      <ScrollContent>
-        <AddressFields form={form} />
-      </ScrollContent>
+      <AddressFields form={form} />
     </Screen>
   );
 };

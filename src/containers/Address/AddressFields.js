@@ -1,11 +1,33 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import TextField from '../../components/forms/TextField';
 import QueryFallback from '../../components/QueryFallback';
+import ScrollContent from '../../components/ScrollContent';
+import SecondaryText from '../../components/SecondaryText';
 import DistrictFields from './DistrictFields';
 import NameField from './NameField';
 
-/** `form` comes from useAddressForm. */
-const AddressFields = ({ form }) => {
-  const { control, zip, lookupQuery, isLookupPending } = form;
+// Leaves the ZIP field on screen above its result.
+const RESULT_TOP_MARGIN = 100;
+
+/** The scrolling body of a screen whose `form` comes from useAddressForm. */
+const AddressFields = ({ form, introduction }) => {
+  const { control, zip, lookupQuery, isLookupPending, isSeatSaved } = form;
+  const scrollRef = useRef(null);
+  const zipInputRef = useRef(null);
+  const resultHeightRef = useRef(0);
+
+  // The result and its errors appear under the keyboard, or below a small screen.
+  const revealResult = ({ nativeEvent: { layout } }) => {
+    const hasGrown = layout.height > resultHeightRef.current;
+    resultHeightRef.current = layout.height;
+    if (hasGrown && !isSeatSaved && !isLookupPending) {
+      zipInputRef.current?.blur();
+      scrollRef.current?.scrollTo({ y: layout.y - RESULT_TOP_MARGIN });
+    }
+  };
+
   const getNextFieldProps = name => ({
     enterKeyHint: 'next',
     submitBehavior: 'submit',
@@ -13,7 +35,10 @@ const AddressFields = ({ form }) => {
   });
 
   return (
-    <>
+    <ScrollContent ref={scrollRef}>
+      {introduction && (
+        <SecondaryText variant="bodyLarge">{introduction}</SecondaryText>
+      )}
       <NameField control={control} {...getNextFieldProps('street')} />
       <TextField
         control={control}
@@ -25,22 +50,29 @@ const AddressFields = ({ form }) => {
         {...getNextFieldProps('zip')}
       />
       <TextField
+        ref={zipInputRef}
         control={control}
         name="zip"
         label="ZIP code"
         autoComplete="postal-code"
         inputMode="numeric"
       />
-      {isLookupPending && <QueryFallback query={lookupQuery} />}
-      {zip !== null && !isLookupPending && (
-        <DistrictFields
-          key={zip}
-          form={form}
-          candidates={lookupQuery.data.items}
-        />
-      )}
-    </>
+      <View style={styles.result} onLayout={revealResult}>
+        {isLookupPending && <QueryFallback query={lookupQuery} />}
+        {zip !== null && !isLookupPending && (
+          <DistrictFields
+            key={zip}
+            form={form}
+            candidates={lookupQuery.data.items}
+          />
+        )}
+      </View>
+    </ScrollContent>
   );
 };
+
+const styles = StyleSheet.create({
+  result: { gap: 16 },
+});
 
 export default AddressFields;

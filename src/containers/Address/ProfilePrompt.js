@@ -13,16 +13,13 @@ import NameField from './NameField';
 import SaveProfileButton from './SaveProfileButton';
 import { useAddressForm } from './useAddressForm';
 
-const PromptScreen = ({ title, message, form, children }) => {
+const PromptScreen = ({ title, form, children }) => {
   useDiscardGuard(form);
   return (
     <Screen
       title={title}
       footer={<SaveProfileButton form={form}>Continue</SaveProfileButton>}>
-      <ScrollContent>
-        <SecondaryText variant="bodyLarge">{message}</SecondaryText>
-        {children}
-      </ScrollContent>
+      {children}
     </Screen>
   );
 };
@@ -38,16 +35,18 @@ const NamePrompt = ({ onSaved }) => {
     },
   });
   return (
-    <PromptScreen
-      title="Add your name"
-      message="We ask just once. Then you'll pick up where you left off."
-      form={form}>
-      <NameField
-        control={form.control}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={form.submitForm}
-      />
+    <PromptScreen title="Add your name" form={form}>
+      <ScrollContent>
+        <SecondaryText variant="bodyLarge">
+          We ask just once. Then you'll pick up where you left off.
+        </SecondaryText>
+        <NameField
+          control={form.control}
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={form.submitForm}
+        />
+      </ScrollContent>
     </PromptScreen>
   );
 };
@@ -65,9 +64,12 @@ const AddressPrompt = ({ onSaved }) => {
   return (
     <PromptScreen
       title="Add your name and ZIP"
-      message="Offices listen to their own constituents. We ask just once, then you'll pick up where you left off."
+
       form={form}>
-      <AddressFields form={form} />
+      <AddressFields
+        form={form}
+        introduction="Offices listen to their own constituents. We ask just once, then you'll pick up where you left off."
+      />
     </PromptScreen>
   );
 };

@@ -3,7 +3,6 @@ import { profileChangesSchema } from '@townbell/common/schemas/profile.js';
 import { matchSeat } from '@townbell/common/seats.js';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
@@ -80,8 +79,6 @@ export function useAddressForm({ isZipRequired, onSaved }) {
         isChoicePending: lookup.items.length > 1,
       });
       clearErrors(['state', 'district']);
-      // The result appears below the ZIP field, where the keyboard is.
-      Keyboard.dismiss();
     }
   }, [lookup, zip, seatZip, setValue, clearErrors]);
 
@@ -90,6 +87,7 @@ export function useAddressForm({ isZipRequired, onSaved }) {
     zip,
     lookupQuery,
     isLookupPending: zip !== null && (!lookup || zip !== seatZip),
+    isSeatSaved: zip === user.zip && user.district !== null,
     selectSeat(seat) {
       setSeatValues(setValue, seat);
       clearErrors(['state', 'district']);

@@ -1,8 +1,6 @@
 import { formatOfficialName } from '@townbell/common/officials.js';
-import { officialSchema } from '@townbell/common/schemas/officials.js';
 import { useController } from 'react-hook-form';
 import { Text } from 'react-native-paper';
-import { z } from 'zod';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -20,15 +18,12 @@ import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import ContactFields from './ContactFields';
 import OfficeFields from './OfficeFields';
-import { buildFormValues } from './officialFormValues';
+import {
+  buildFormValues,
+  formSchema,
+  pickChangedFields,
+} from './officialFormValues';
 import SeatFields from './SeatFields';
-
-// The hidden district field keeps its value while the chamber is Senate.
-const formSchema = z.preprocess(
-  values =>
-    values.chamber === 'senate' ? { ...values, district: null } : values,
-  officialSchema,
-);
 
 function buildDeactivationQuestion(official) {
   return {
@@ -75,7 +70,9 @@ const EditOfficial = ({ navigation, route }) => {
       ) {
         return;
       }
-      const savedOfficial = await officialMutation.mutateAsync(fields);
+      const savedOfficial = await officialMutation.mutateAsync(
+        official ? pickChangedFields(official, fields) : fields,
+      );
       navigation.goBack();
       showToast({ message: `Saved ${formatOfficialName(savedOfficial)}` });
     },

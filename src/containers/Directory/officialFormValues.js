@@ -1,4 +1,6 @@
 import { formatPhoneNumber } from '@townbell/common/officials.js';
+import { officialSchema } from '@townbell/common/schemas/officials.js';
+import { z } from 'zod';
 
 const TEXT_FIELDS = [
   'name',
@@ -20,6 +22,13 @@ const NEW_OFFICIAL = {
 };
 
 export const EMPTY_OFFICE = { city: '', phone: '', faxNumber: '' };
+
+// The hidden district field keeps its value while the chamber is Senate.
+export const formSchema = z.preprocess(
+  values =>
+    values.chamber === 'senate' ? { ...values, district: null } : values,
+  officialSchema,
+);
 
 function formatNumbers({ phone, faxNumber }) {
   return {
@@ -45,4 +54,15 @@ export function buildFormValues(storedOfficial) {
       ...formatNumbers(office),
     })),
   };
+}
+
+/** Sending only these keeps a save from undoing a concurrent import or edit. */
+export function pickChangedFields(official, fields) {
+  const storedFields = officialSchema.safeParse(official).data ?? {};
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(storedFields[name]),
+    ),
+  );
 }

@@ -1,6 +1,4 @@
 import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
-import SecondaryText from '../../components/SecondaryText';
 import AddressFields from '../Address/AddressFields';
 import SaveProfileButton from '../Address/SaveProfileButton';
 import { useAddressForm } from '../Address/useAddressForm';
@@ -15,15 +13,13 @@ const Onboarding = ({ navigation }) => {
   return (
     <Screen
       isRoot
-      title="Find your officials"
+      title="Get started"
       actions={<FinishButton variant="text">Skip</FinishButton>}
       footer={<SaveProfileButton form={form}>Continue</SaveProfileButton>}>
-      <ScrollContent>
-        <SecondaryText variant="bodyLarge">
-          See who speaks for you in Congress.
-        </SecondaryText>
-        <AddressFields form={form} />
-      </ScrollContent>
+      <AddressFields
+        form={form}
+        introduction="Find out who speaks for you in Congress."
+      />
     </Screen>
   );
 };
