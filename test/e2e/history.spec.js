@@ -1,10 +1,30 @@
-import { HISTORY_LINK } from '@townbell/common/links.js';
+import { buildActionLink, HISTORY_LINK } from '@townbell/common/links.js';
 
 import { createCompletion } from '../support/fixtures/completions.js';
 import { queueLetter, runAllAttempts } from '../support/fixtures/letters.js';
+import { answerOnReturn } from './support/actionScreen.js';
 import { test } from './support/letterScenario.js';
-import { findButton, findText, pressButton } from './support/phone.js';
+import {
+  findButton,
+  findText,
+  openLink,
+  pressButton,
+} from './support/phone.js';
 import { expect } from './support/test.js';
+
+/** Logs a call without a network, then opens History, still offline. */
+async function openHistoryWithOfflineCall(openPhone, { user, action }) {
+  const page = await openPhone(user, { link: buildActionLink(action.id) });
+  await pressButton(page, 'Call Sen. Dana Okafor');
+  await page.context().setOffline(true);
+  await answerOnReturn(page, 'Voicemail');
+  await openLink(page, HISTORY_LINK);
+  await findButton(
+    page,
+    /^Call to Sen. Dana Okafor, Waiting to sync/,
+  ).waitFor();
+  return page;
+}
 
 test('field case: in a history with mixed outcomes each label stands beside its own count', async ({
   server,
@@ -73,4 +93,36 @@ test('visibility can be changed in history', async ({
   await expect(findButton(page, 'Visible only to you')).toBeVisible();
   const { body } = await user.get('/v1/me/history');
   expect(body.items).toMatchObject([{ visibility: 'private' }]);
+});
+
+test('a waiting call becomes one history entry when the network returns', async ({
+  scenario,
+  openPhone,
+}) => {
+  const page = await openHistoryWithOfflineCall(openPhone, scenario);
+
+  await page.context().setOffline(false);
+
+  await expect(findButton(page, /^Call to/)).toHaveAccessibleName(
+    /Okafor, Voicemail/,
+  );
+});
+
+test('a waiting call that the server refuses shows the reason', async ({
+  scenario,
+  openPhone,
+}) => {
+  const page = await openHistoryWithOfflineCall(openPhone, scenario);
+  await scenario.publisher.editor
+    .post(`/v1/actions/${scenario.action.id}/close`)
+    .expect(200);
+
+  await page.context().setOffline(false);
+
+  await expect(findButton(page, /^Call to/)).toHaveAccessibleName(
+    /Not recorded/,
+  );
+  await expect(
+    findText(page, 'This action has closed.', { exact: true }),
+  ).toBeVisible();
 });

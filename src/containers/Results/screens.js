@@ -1,3 +1,9 @@
 import ActionResults from './ActionResults';
 
-export default [{ name: 'ActionResults', component: ActionResults }];
+export default [
+  {
+    name: 'ActionResults',
+    component: ActionResults,
+    path: 'actions/:actionId/results',
+  },
+];
