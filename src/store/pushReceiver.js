@@ -27,7 +27,9 @@ function getNotificationId(push) {
   return push.data.notificationId;
 }
 
-async function displayNewPushes({ store, device, queryClient }, pushes) {
+/** `earlierPushes` are the previous pages of the same backlog, which its summary includes. */
+async function displayNewPushes(runtime, pushes, earlierPushes) {
+  const { store, device, queryClient } = runtime;
   const shownIds = store.get(shownIdsAtom);
   const newPushes = pushes.filter(
     push => !shownIds.includes(getNotificationId(push)),
@@ -36,10 +38,11 @@ async function displayNewPushes({ store, device, queryClient }, pushes) {
     return;
   }
   invalidateNotifications(queryClient);
-  if (newPushes.length === 1) {
-    await device.notifications.showPush(newPushes[0]);
+  const backlog = [...earlierPushes, ...newPushes];
+  if (backlog.length === 1) {
+    await device.notifications.showPush(backlog[0]);
   } else {
-    await device.notifications.showBacklog(summarizeBacklog(newPushes));
+    await device.notifications.showBacklog(summarizeBacklog(backlog));
   }
   store.set(shownIdsAtom, ids =>
     [...ids, ...newPushes.map(getNotificationId)].slice(-MAX_SHOWN_IDS),
@@ -47,21 +50,24 @@ async function displayNewPushes({ store, device, queryClient }, pushes) {
 }
 
 /** Displays one batch at a time, since the socket and a fetch can bring the same push. */
-function enqueueDisplay(runtime, pushes) {
-  const display = () => displayNewPushes(runtime, pushes);
+function enqueueDisplay(runtime, pushes, earlierPushes = []) {
+  const display = () => displayNewPushes(runtime, pushes, earlierPushes);
   displayQueue = displayQueue.then(display, display);
   return displayQueue;
 }
 
-async function replayPendingPushes(runtime, sessionToken) {
+async function replayPendingPushes(runtime, sessionToken, earlierPushes = []) {
   const { items: pushes } = await fetchPendingPushes();
   if (pushes.length === 0 || runtime.store.get(tokenAtom) !== sessionToken) {
     return;
   }
-  await enqueueDisplay(runtime, pushes);
+  await enqueueDisplay(runtime, pushes, earlierPushes);
   await acknowledgePushes(pushes.map(getNotificationId));
   if (pushes.length === MAX_PAGE_SIZE) {
-    await replayPendingPushes(runtime, sessionToken);
+    await replayPendingPushes(runtime, sessionToken, [
+      ...earlierPushes,
+      ...pushes,
+    ]);
   }
 }
 

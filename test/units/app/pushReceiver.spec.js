@@ -134,11 +134,14 @@ test('a backlog is shown as one summary', async () => {
   ]);
 });
 
-test('a backlog longer than one page is fully acknowledged', async () => {
+test('a backlog longer than one page is counted and acknowledged in full', async () => {
   pendingPushes = Array.from({ length: 130 }, () => createPush());
 
   await receivePendingPushes(phone.runtime);
 
+  expect(notifications.showBacklog.mock.lastCall[0].title).toBe(
+    '130 new notifications',
+  );
   expect(pendingPushes).toEqual([]);
 });
 
