@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@townbell/common/constants.js';
 import fc from 'fast-check';
 
+import { sql } from '../../../server/platform/database.js';
 import { acquireFanOutLock } from '../../../server/push/fanOut.js';
 import { createAction, publishAction } from '../../support/fixtures/actions.js';
 import { createPublisher } from '../../support/fixtures/publishers.js';
@@ -67,6 +68,27 @@ describe('recipients', () => {
     await publishAndSend(server, await createPublisher(server));
 
     expect(gateway.listPushesTo(follower)).toEqual([]);
+  });
+
+  test('an audience larger than one batch gets one push each', async () => {
+    const followerCount = 5001;
+    const publisher = await createPublisher(server);
+    await server.database.query(sql`
+      WITH followers AS (
+        INSERT INTO users (auth_id, email, created_at)
+        SELECT number, number || '@example.test', now() FROM generate_series(1, ${followerCount}) AS number
+        RETURNING id
+      )
+      INSERT INTO follows (user_id, publisher_id, created_at)
+      SELECT id, ${publisher.id}, now() FROM followers`);
+
+    const action = await publishAndSend(server, publisher);
+
+    const pushes = gateway.pushes.filter(
+      push => push.data.actionId === action.id,
+    );
+    expect(pushes).toHaveLength(followerCount);
+    expect(new Set(pushes.map(push => push.userId)).size).toBe(followerCount);
   });
 
   test('a double publish sends one push', async () => {
