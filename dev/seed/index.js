@@ -2,6 +2,7 @@ import { seedActions } from './actions.js';
 import { seedAdminQueues } from './adminQueues.js';
 import { seedDirectory } from './directory.js';
 import { seedEvents } from './events.js';
+import { seedNotifications } from './notifications.js';
 import { seedPublishers } from './publishers.js';
 import { createRandom } from './random.js';
 import { seedUsers } from './users.js';
@@ -30,5 +31,6 @@ export function seedDatabase({ database, clock }) {
     });
     await seedEvents(seedContext, { users, publisherIdByKey });
     await seedAdminQueues(seedContext, { users, actionByKey });
+    await seedNotifications(seedContext);
   });
 }
