@@ -29,20 +29,15 @@ const hasRequestedPermissionAtom = createDeviceAtom(
   false,
 );
 
-async function requestPermission({ store, device }) {
-  store.set(hasRequestedPermissionAtom, true);
-  const isGranted = await device.notifications.requestPermission();
-  store.set(hasPermissionAtom, await device.notifications.hasPermission());
-  return isGranted;
-}
-
 /** Asks for permission once per installation, then offers instant alerts. */
 async function promptForNotifications(runtime) {
   const { store, device } = runtime;
   if (store.get(hasRequestedPermissionAtom)) {
     return;
   }
-  const isGranted = await requestPermission(runtime);
+  store.set(hasRequestedPermissionAtom, true);
+  const isGranted = await device.notifications.requestPermission();
+  store.set(hasPermissionAtom, isGranted);
   if (isGranted && device.notifications.supportsInstantAlerts()) {
     const isAccepted = await store.set(
       requestConfirmationAtom,
@@ -89,7 +84,10 @@ export function useNotificationPrompt() {
 /** Returns a function for a user who asks for a reminder; it resolves to whether one can show. */
 export function useRequestNotificationPermission() {
   const runtime = useRuntime();
-  return () => requestPermission(runtime);
+  return async () => {
+    await promptForNotifications(runtime);
+    return runtime.device.notifications.hasPermission();
+  };
 }
 
 export function useNotificationPermission() {

@@ -2,6 +2,15 @@ import Card from '../../components/Card';
 import LinkRow from '../../components/LinkRow';
 import { useNotificationPermission } from '../../store/notificationPermission';
 
+const DENIED_TEXTS = {
+  title: 'Notifications off',
+  description: 'Open system settings to turn them on.',
+};
+const UNREQUESTED_TEXTS = {
+  title: 'Turn on notifications',
+  description: 'Hear about calls to action, your events and your letters.',
+};
+
 const NotificationsOffRow = () => {
   const { isOff, hasRequested, turnOn } = useNotificationPermission();
   if (!isOff) {
@@ -11,12 +20,7 @@ const NotificationsOffRow = () => {
     <Card hasRows>
       <LinkRow
         icon="bell-off-outline"
-        title="Notifications off"
-        description={
-          hasRequested
-            ? 'Open system settings to turn them on.'
-            : 'Turn them on to hear about calls to action.'
-        }
+        {...(hasRequested ? DENIED_TEXTS : UNREQUESTED_TEXTS)}
         onPress={turnOn}
       />
     </Card>

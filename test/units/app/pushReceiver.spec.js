@@ -16,7 +16,7 @@ function createPush(title = 'Clean Water Now', data = { publisherId: title }) {
   return {
     title,
     body: 'Keep the lead pipe fund',
-    data: { notificationId: randomUUID(), ...data },
+    data: { notificationId: randomUUID(), url: 'townbell://history', ...data },
   };
 }
 
