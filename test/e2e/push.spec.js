@@ -51,12 +51,12 @@ test('acceptance 3: a published action is pushed to a follower and tops their fe
 
   await openTab(editorPage, 'Me');
   await pressButton(editorPage, 'Publisher Console');
-  await findText(editorPage, draft.title).click();
-  await pressButton(editorPage, 'Review');
+  await pressButton(editorPage, 'Edit');
+  await pressButton(editorPage, 'Review and publish');
   await expect(
     findText(editorPage, 'Will be notified').locator('..'),
   ).toHaveText('Will be notified1');
-  await pressButton(editorPage, 'Publish');
+  await pressButton(editorPage, 'Publish and notify');
 
   await expect(findNotification(followerPage, draft.title)).toBeVisible();
   await expect(async () => {
