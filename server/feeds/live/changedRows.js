@@ -51,7 +51,7 @@ export function findNarrowedRows(database, feed, changes) {
       ) AS previous (id, visibility)
       JOIN completions ON completions.id = previous.id
       JOIN actions ON actions.id = completions.action_id
-      WHERE ${matchSharedCompletion(feed, { visibility: raw('previous.visibility') })}
+      WHERE ${matchSharedCompletion(feed, raw('previous.visibility'))}
         AND NOT ${matchSharedCompletion(feed)} AND ${IS_LISTED_ACTION} AND user_id IS NOT NULL
     )
     SELECT activity.*, changed.participant_id AS activity_id, changed.user_id AS author_id,
