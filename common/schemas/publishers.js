@@ -78,10 +78,6 @@ export const applicationSchema = publisherProfileSchema
   .refine(({ type, officialId }) => type !== 'official' || officialId, {
     path: ['officialId'],
     error: 'Choose the official whose office this is.',
-  })
-  .refine(({ type, officialId }) => type === 'official' || !officialId, {
-    path: ['officialId'],
-    error: 'Only an official’s office is linked to an official.',
   });
 
 export const publisherSearchSchema = z.object({

@@ -1,7 +1,10 @@
 // The longest values that a template can be filled with.
 
-const MAX_DISPLAY_NAME_LENGTH = 40;
-const MAX_STREET_LENGTH = 120;
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_STREET_LENGTH,
+} from '@townbell/common/schemas/profile.js';
+
 const MAX_HANDLE_LENGTH = 15;
 
 export const LONGEST_USER = {

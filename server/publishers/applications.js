@@ -17,7 +17,7 @@ async function requireActiveOfficial(transaction, officialId) {
 
 async function requireNewApplication(transaction, userId, name) {
   const applications = await transaction.query(sql`
-    SELECT declined_at IS NULL AND search_name = normalize_name(${name}) AS is_duplicate
+    SELECT search_name = normalize_name(${name}) AS is_duplicate
     FROM publishers WHERE applicant_id = ${userId} AND NOT verified`);
   if (applications.some(application => application.isDuplicate)) {
     throw new ApiError('conflict', {
@@ -31,10 +31,16 @@ async function requireNewApplication(transaction, userId, name) {
   }
 }
 
+/** Replaces the user's declined application with the same name, if any. */
 export function createApplication(context, userId, application) {
-  const { type, name, bio, website, domains, officialId } = application;
+  const { type, name, bio, website, domains } = application;
+  const officialId = type === 'official' ? application.officialId : null;
   return context.database.runTransaction(async transaction => {
     await lockActiveUser(transaction, userId);
+    await transaction.query(sql`
+      DELETE FROM publishers
+      WHERE applicant_id = ${userId} AND declined_at IS NOT NULL
+        AND search_name = normalize_name(${name})`);
     await requireNewApplication(transaction, userId, name);
     if (officialId) {
       await requireActiveOfficial(transaction, officialId);

@@ -6,6 +6,7 @@ import {
   putFollow,
 } from '../api/publishers';
 import { CACHED } from './cache';
+import { useNotificationPrompt } from './notificationPermission';
 import { usePagedQuery } from './pagedQuery';
 import { useToast } from './toast';
 
@@ -46,6 +47,7 @@ function setCachedFollow(queryClient, publisherId, follow) {
 export function useFollowActions(publisher) {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const askForNotifications = useNotificationPrompt();
 
   const { mutate } = useMutation({
     // Runs one publisher's requests in order, so that the last tap wins.
@@ -62,6 +64,9 @@ export function useFollowActions(publisher) {
       if (follow.isFollowing !== previousFollow.isFollowing) {
         queryClient.invalidateQueries({ queryKey: FOLLOWED_QUERY_KEY });
         queryClient.invalidateQueries({ queryKey: ['actions', 'for-you'] });
+      }
+      if (follow.isFollowing && !previousFollow.isFollowing) {
+        askForNotifications();
       }
     },
     onError: (error, { previousFollow }) => {

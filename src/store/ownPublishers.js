@@ -1,5 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useAtom, useStore } from 'jotai';
 
+import { fetchMe } from '../api/me';
 import {
   createApplication,
   deleteApplication,
@@ -7,13 +9,31 @@ import {
   patchPublisher,
 } from '../api/publishers';
 import { usePagedQuery } from './pagedQuery';
+import { createUserAtom, userAtom } from './session';
+
+const selectedPublisherIdAtom = createUserAtom('selectedPublisherId', null);
 
 /** Lists the publishers that the user edits, then their applications. */
 export function useOwnPublishers() {
+  const store = useStore();
   return usePagedQuery({
     queryKey: ['publishers', 'own'],
-    fetchPage: fetchOwnPublishers,
+    // The user's role changes with this list, so both are loaded together.
+    async fetchPage() {
+      const [page, user] = await Promise.all([fetchOwnPublishers(), fetchMe()]);
+      store.set(userAtom, user);
+      return page;
+    },
   });
+}
+
+export function useOwnPublisher(publisherId) {
+  return useOwnPublishers().data?.find(({ id }) => id === publisherId);
+}
+
+/** Returns `[publisherId, setPublisherId]` for the publisher that the console shows. */
+export function useSelectedPublisherId() {
+  return useAtom(selectedPublisherIdAtom);
 }
 
 /** A mutation that resolves once the publisher queries on screen have reloaded. */

@@ -16,21 +16,22 @@ function showRequestError(form, error) {
 /**
  * A react-hook-form checked by a schema from common/. `submitForm` calls
  * `onSubmit` with the parsed values, and shows a refusal by the server at its
- * field, or in FormError.
+ * field, or in FormError. `submitFormTo(handler)` serves a second button.
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await onSubmit(values);
-    } catch (error) {
-      if (error.name !== 'RequestError') {
-        throw error;
+  const submitFormTo = handler =>
+    form.handleSubmit(async values => {
+      try {
+        await handler(values);
+      } catch (error) {
+        if (error.name !== 'RequestError') {
+          throw error;
+        }
+        showRequestError(form, error);
       }
-      showRequestError(form, error);
-    }
-  });
+    })();
 
-  return { ...form, submitForm: () => submitForm() };
+  return { ...form, submitFormTo, submitForm: () => submitFormTo(onSubmit) };
 }

@@ -159,6 +159,15 @@ describe('a pending application', () => {
     ]);
   });
 
+  test('is replaced by a new application once declined', async () => {
+    await admin.post(`${adminPath}/decline`);
+
+    await submitApplication().expect(201);
+
+    const { body } = await applicant.get('/v1/me/publishers');
+    expect(body.items).toMatchObject([{ status: 'pending' }]);
+  });
+
   test('can be deleted only by its applicant', async () => {
     await admin.delete(`/v1/publishers/${application.id}`).expect(404);
     await applicant.delete(`/v1/publishers/${application.id}`).expect(204);
