@@ -2,10 +2,12 @@ import { findFaxTextError } from '@townbell/common/faxText.js';
 import {
   buildLetterDraft,
   findLetterLengthError,
+  LETTER_METHODS,
   MIN_LETTER_LENGTH,
 } from '@townbell/common/letters.js';
 import { countCharacters } from '@townbell/common/text.js';
 
+import { hasAnyMethod } from './contentChecks.js';
 import { LONGEST_OFFICIAL, LONGEST_USER } from './longestValues.js';
 
 function findPrintError(action, text) {
@@ -21,6 +23,9 @@ export function findSubjectError(action) {
 
 /** Returns why a user could not send the prefilled letter unedited, or null. */
 export function findLetterError(action) {
+  if (!hasAnyMethod(action, LETTER_METHODS)) {
+    return null;
+  }
   const { body } = buildLetterDraft(action, {
     user: LONGEST_USER,
     official: LONGEST_OFFICIAL,

@@ -1,3 +1,6 @@
+import { METHODS } from '@townbell/common/constants.js';
+import fc from 'fast-check';
+
 import { ACTION_CONTENT } from '../../support/fixtures/actions.js';
 import {
   createNewYorkDelegation,
@@ -80,6 +83,40 @@ test('every failing field is reported in one response', async () => {
   const errors = await getPublishErrors({ script: null, donateUrl: null });
 
   expect(Object.keys(errors)).toEqual(['script', 'donateUrl']);
+});
+
+test('any set of methods requires exactly its own fields', async () => {
+  const fieldsByMethod = {
+    call: ['script'],
+    email: ['emailSubject', 'letterTemplate'],
+    fax: ['letterTemplate'],
+    tweet: ['tweetText'],
+    petition: ['petitionText'],
+    donate: ['donateUrl'],
+  };
+  const listFields = methods => [
+    ...new Set(methods.flatMap(method => fieldsByMethod[method])),
+  ];
+
+  const property = fc.asyncProperty(
+    fc.subarray(METHODS, { minLength: 1 }),
+    fc.subarray(listFields(METHODS)),
+    async (methods, nullFields) => {
+      const overrides = Object.fromEntries(
+        nullFields.map(field => [field, null]),
+      );
+      const expectedFields = listFields(methods).filter(field =>
+        nullFields.includes(field),
+      );
+
+      const errors = await getPublishErrors({ methods, ...overrides });
+
+      expect(errors && Object.keys(errors)).toEqual(
+        expectedFields.length > 0 ? expectedFields : null,
+      );
+    },
+  );
+  await fc.assert(property, { numRuns: 40 });
 });
 
 test('the text of a method that is not offered is not checked', async () => {
