@@ -15,6 +15,9 @@ const subscriptionsAtom = atom([]);
 /** The feeds whose live events the server has confirmed on this connection. */
 export const confirmedFeedsAtom = atom([]);
 
+/** Like confirmedFeedsAtom, for actions. */
+export const confirmedActionIdsAtom = atom([]);
+
 /** Receives live events for a `feed` or an `actionId` while mounted. */
 export function useSubscription({ feed, actionId }) {
   const setSubscriptions = useSetAtom(subscriptionsAtom);
@@ -39,24 +42,36 @@ function listDistinctValues(subscriptions, key) {
 export function startSubscriptionSender({ store, realtime }) {
   let sendTimer = null;
 
+  function recordConfirmation(feeds, actionIds) {
+    store.set(confirmedFeedsAtom, feeds);
+    store.set(confirmedActionIdsAtom, actionIds);
+  }
+
   function sendSubscriptions() {
     clearTimeout(sendTimer);
     sendTimer = null;
     const subscriptions = store.get(subscriptionsAtom);
     const feeds = listDistinctValues(subscriptions, 'feed');
-    const actionIds = listDistinctValues(subscriptions, 'actionId');
+    const actionIds = listDistinctValues(subscriptions, 'actionId').slice(
+      0,
+      MAX_WATCHED_ACTION_COUNT,
+    );
     realtime.emit(
       CLIENT_EVENTS.subscriptionsUpdate,
       {
         feeds: feeds.filter(feed => SUBSCRIBABLE_FEEDS.includes(feed)),
-        actionIds: actionIds.slice(0, MAX_WATCHED_ACTION_COUNT),
+        actionIds,
       },
-      ({ error }) => store.set(confirmedFeedsAtom, error ? [] : feeds),
+      ({ error }) => {
+        if (!error) {
+          recordConfirmation(feeds, actionIds);
+        }
+      },
     );
   }
 
   function handleConnect() {
-    store.set(confirmedFeedsAtom, []);
+    recordConfirmation([], []);
     sendSubscriptions();
   }
 
