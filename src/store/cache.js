@@ -21,10 +21,14 @@ function shouldDehydrateQuery({ meta, state }) {
 }
 
 function keepFirstPage(data) {
+  // A removed action is cached as null.
+  if (data === null) {
+    return null;
+  }
   if (isFeedState(data)) {
     return keepNewestPage(data);
   }
-  return data?.pages
+  return data.pages
     ? {
         ...data,
         pages: data.pages.slice(0, 1),

@@ -1,4 +1,5 @@
 import { refreshAction, updateCachedAction } from './actions';
+import { restartQueries } from './queryRestart';
 
 /** Shows Completions that the server returned on every card, the detail and the history. */
 export function cacheCompletions(queryClient, completions) {
@@ -14,5 +15,5 @@ export function cacheCompletions(queryClient, completions) {
   new Set(completions.map(({ actionId }) => actionId)).forEach(actionId =>
     refreshAction(queryClient, actionId),
   );
-  queryClient.invalidateQueries({ queryKey: ['history'] });
+  restartQueries(queryClient, ['history']);
 }
