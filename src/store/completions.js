@@ -22,12 +22,6 @@ export function useOwnCompletions(action) {
   return [...action.myCompletions, ...waitingCompletions];
 }
 
-/** Returns `addCompletions(completions)`, for those that another endpoint created. */
-export function useAddCompletions() {
-  const queryClient = useQueryClient();
-  return completions => cacheCompletions(queryClient, completions);
-}
-
 /** Changes who sees synced or queued completions. Rejects with a RequestError. */
 export async function changeVisibility(
   { store, queryClient },

@@ -1,7 +1,6 @@
 // Calls, tweets, website messages and donations happen outside our screens, so
 // each is stored before it starts and logged from the user's answer afterwards.
 
-import { isBetterCallOutcome } from '@townbell/common/calls.js';
 import { buildActionLink } from '@townbell/common/links.js';
 import {
   formatOfficialName,
@@ -12,14 +11,7 @@ import { buildTweetText, buildTweetUrl } from '@townbell/common/tweets.js';
 import { atom } from 'jotai';
 import { v4 as createUuid } from 'uuid';
 
-import {
-  describeContactResult,
-  findPreviousCompletion,
-} from '../utils/completions';
-import { enqueueCompletion } from './completionQueue';
-import { showCompletionToast } from './completionToast';
 import { openLink, pendingLinkAtom } from './links';
-import { isOfflineAtom } from './reachability';
 import { createUserAtom, userAtom } from './session';
 import { toastAtom } from './toast';
 
@@ -93,86 +85,6 @@ export async function startContact(runtime, request) {
       official,
     });
     await openExternalApp(runtime, buildTweetUrl(text));
-  }
-}
-
-function buildCompletion(contact, outcome) {
-  const { id, action, method, visibility, occurredAt } = contact;
-  const official = getContactOfficial(contact);
-  return {
-    id,
-    actionId: action.id,
-    actionTitle: action.title,
-    method,
-    officialId: official && official.id,
-    officialName: official && formatOfficialName(official),
-    outcome,
-    visibility,
-    occurredAt,
-  };
-}
-
-/** Queues the answer unless it is already done, and returns all ids logged so far. */
-function logAnswer(store, contact, outcome) {
-  const completion = buildCompletion(contact, outcome);
-  const previous = findPreviousCompletion(
-    contact.previousCompletions,
-    completion,
-  );
-  if (previous && !isBetterCallOutcome(outcome, previous.outcome)) {
-    return contact.completionIds;
-  }
-  enqueueCompletion(store, completion);
-  return [...contact.completionIds, completion.id];
-}
-
-function finishContact(
-  { store, device },
-  { method, visibility, completionIds },
-) {
-  store.set(pendingContactAtom, null);
-  device.notifications.hideCallScript();
-  if (completionIds.length > 0) {
-    const message = describeContactResult(method, {
-      completionCount: completionIds.length,
-      isOffline: store.get(isOfflineAtom),
-    });
-    showCompletionToast(store, { message, completionIds, visibility });
-  }
-}
-
-/** Logs the pending contact, then goes on to the next official if `shouldContinue`. */
-export async function confirmContact(runtime, { outcome, shouldContinue }) {
-  const { store } = runtime;
-  const contact = store.get(pendingContactAtom);
-  // The second press of a double tap must not answer for the next official.
-  if (!contact || store.get(launchStatusAtom) === 'opening') {
-    return;
-  }
-  const completionIds = logAnswer(store, contact, outcome);
-  const officialIndex = contact.officialIndex + 1;
-  if (shouldContinue && officialIndex < contact.officials.length) {
-    await startContact(runtime, {
-      ...contact,
-      officialIndex,
-      completionIds,
-      office: null,
-    });
-    return;
-  }
-  finishContact(runtime, { ...contact, completionIds });
-  if (completionIds.length === 0) {
-    store.set(toastAtom, {
-      message: 'Already done. Your earlier one is in your history.',
-    });
-  }
-}
-
-/** Drops the pending contact without logging it, and ends the sequence. */
-export function cancelContact(runtime) {
-  const contact = runtime.store.get(pendingContactAtom);
-  if (contact) {
-    finishContact(runtime, contact);
   }
 }
 

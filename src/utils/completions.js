@@ -46,22 +46,6 @@ export function describeRefusal({ method, officialName, refusal }) {
   return `Your ${subject} wasn't recorded. ${refusal}`;
 }
 
-/** Thanks the user without claiming that the server has the completions yet. */
-export function describeContactResult(method, { completionCount, isOffline }) {
-  if (isOffline) {
-    return "Saved. We'll sync it when you're back online.";
-  }
-  const verb = {
-    call: 'calling',
-    tweet: 'tweeting',
-    email: 'writing',
-    donate: 'donating',
-  }[method];
-  return completionCount > 1
-    ? `That's ${completionCount} officials. Thanks for ${verb}!`
-    : `Thanks for ${verb}!`;
-}
-
 export function hasSigned(action) {
   return action.myCompletions.some(({ method }) => method === 'petition');
 }

@@ -2,9 +2,12 @@ import { CONTACT_METHODS } from '@townbell/common/constants.js';
 
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import Section from '../../components/Section';
 import ActionFooter from './ActionFooter';
 import ActionMenu from './ActionMenu';
 import ActionSummary from './ActionSummary';
+import ChannelButtonRow from './ChannelButtonRow';
+import { listChannelOptions } from './channelOptions';
 import DonationSection from './DonationSection';
 import PetitionSection from './PetitionSection';
 import RefusalNotices from './RefusalNotices';
@@ -13,8 +16,14 @@ import TalkingPoints from './TalkingPoints';
 import TargetSection from './TargetSection';
 import { useParticipation } from './useParticipation';
 
+// More would leave a small phone little room for the script.
+const MAX_FOOTER_BUTTON_COUNT = 4;
+
 const ActionDetail = ({ action }) => {
   const participation = useParticipation(action);
+  const options = listChannelOptions(participation);
+  const footerOptions = options.slice(0, MAX_FOOTER_BUTTON_COUNT);
+  const extraOptions = options.slice(MAX_FOOTER_BUTTON_COUNT);
   const hasTargets = action.methods.some(method =>
     CONTACT_METHODS.includes(method),
   );
@@ -22,7 +31,11 @@ const ActionDetail = ({ action }) => {
   return (
     <Screen
       actions={<ActionMenu action={action} />}
-      footer={<ActionFooter participation={participation} />}>
+      footer={
+        options.length > 0 && (
+          <ActionFooter options={footerOptions} participation={participation} />
+        )
+      }>
       <ScrollContent>
         <ActionSummary action={action} state={participation.state} />
         <RefusalNotices actionId={action.id} />
@@ -32,6 +45,14 @@ const ActionDetail = ({ action }) => {
           <PetitionSection action={action} />
         )}
         <TalkingPoints points={action.talkingPoints} />
+        {extraOptions.length > 0 && (
+          <Section title="More ways to help">
+            <ChannelButtonRow
+              options={extraOptions}
+              participation={participation}
+            />
+          </Section>
+        )}
         {action.methods.includes('donate') && (
           <DonationSection participation={participation} />
         )}

@@ -1,49 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import SecondaryText from '../../components/SecondaryText';
 import VisibilityPicker from '../../components/VisibilityPicker';
-import { useToast } from '../../store/toast';
-import { listChannelButtons } from './channelButtons';
+import ChannelButton from './ChannelButton';
+import ChannelButtonRow from './ChannelButtonRow';
 
-const ChannelButton = ({ button, variant, participation }) => {
-  const { channel, label, icon, isDone } = button;
-  const showToast = useToast();
-
-  const explainRepeat = () =>
-    showToast({
-      message:
-        channel === 'call'
-          ? 'Already done. You can call again tomorrow.'
-          : 'Already done',
-    });
-
-  return (
-    <Button
-      variant={isDone ? 'tonal' : variant}
-      icon={icon}
-      accessibilityHint={isDone ? 'Already done' : undefined}
-      disabled={participation.isChannelDisabled(channel)}
-      onPress={
-        isDone ? explainRepeat : () => participation.startChannel(channel)
-      }>
-      {label}
-    </Button>
-  );
-};
-
-const ActionFooter = ({ participation }) => {
+const ActionFooter = ({ options, participation }) => {
   const { state, visibility, setVisibility } = participation;
-  const [mainButton, ...otherButtons] = listChannelButtons(participation);
-  if (!mainButton) {
-    return (
-      <SecondaryText style={styles.message}>
-        No way to take part is available right now.
-      </SecondaryText>
-    );
-  }
-
+  const [mainOption, ...otherOptions] = options;
   return (
     <>
       {state === 'published' && (
@@ -59,22 +23,11 @@ const ActionFooter = ({ participation }) => {
         </SecondaryText>
       )}
       <ChannelButton
-        button={mainButton}
-        variant="primary"
+        isPrimary
+        option={mainOption}
         participation={participation}
       />
-      {otherButtons.length > 0 && (
-        <ButtonRow>
-          {otherButtons.map(button => (
-            <ChannelButton
-              key={button.channel}
-              button={button}
-              variant="tonal"
-              participation={participation}
-            />
-          ))}
-        </ButtonRow>
-      )}
+      <ChannelButtonRow options={otherOptions} participation={participation} />
     </>
   );
 };

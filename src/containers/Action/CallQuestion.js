@@ -3,6 +3,7 @@ import {
   listCallableOffices,
 } from '@townbell/common/officials.js';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -63,7 +64,7 @@ const CallQuestion = ({ contact, hasLaunchFailed }) => {
   return (
     <Sheet title="Did you get through?" onClose={dismissQuestion}>
       <SecondaryText
-        selectable>{`${describeContact(contact)}\n${phoneNumber}`}</SecondaryText>
+        selectable>{`${describeContact(contact)}\n${contact.office.city} office · ${phoneNumber}`}</SecondaryText>
       {hasLaunchFailed && (
         <Notice
           message={`The dialer didn't open. You can call ${phoneNumber} from any phone.`}
@@ -89,22 +90,24 @@ const CallQuestion = ({ contact, hasLaunchFailed }) => {
           No answer
         </Button>
       </ButtonRow>
-      <NextOfficialSwitch
-        contact={contact}
-        value={shouldContinue}
-        onValueChange={setShouldContinue}
-      />
-      <OtherOffices official={official} dialedOffice={contact.office} />
-      <ButtonRow>
-        <Button
-          variant="text"
-          onPress={() => setIsScriptVisible(!isScriptVisible)}>
-          {isScriptVisible ? 'Hide script' : 'Show script'}
-        </Button>
-        <Button variant="text" onPress={dismissQuestion}>
-          I didn't call
-        </Button>
-      </ButtonRow>
+      <View>
+        <NextOfficialSwitch
+          contact={contact}
+          value={shouldContinue}
+          onValueChange={setShouldContinue}
+        />
+        <OtherOffices official={official} dialedOffice={contact.office} />
+        <ButtonRow>
+          <Button
+            variant="text"
+            onPress={() => setIsScriptVisible(!isScriptVisible)}>
+            {isScriptVisible ? 'Hide script' : 'Show script'}
+          </Button>
+          <Button variant="text" onPress={dismissQuestion}>
+            I didn't call
+          </Button>
+        </ButtonRow>
+      </View>
     </Sheet>
   );
 };

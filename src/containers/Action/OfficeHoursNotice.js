@@ -1,11 +1,14 @@
 import { getActionState } from '@townbell/common/actionState.js';
 import { getOfficeClosure } from '@townbell/common/officeHours.js';
+import { isSameDay } from 'date-fns/isSameDay';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import SecondaryText from '../../components/SecondaryText';
 import { useCallReminder } from '../../store/callReminders';
 import { useToast } from '../../store/toast';
-import { formatDateTime } from '../../utils/dates';
+import { formatDateTime, formatTime } from '../../utils/dates';
 
 const ReminderButton = ({ action, time }) => {
   const { isScheduled, scheduleReminder, cancelReminder } = useCallReminder(
@@ -23,13 +26,11 @@ const ReminderButton = ({ action, time }) => {
     });
   };
 
-  return isScheduled ? (
-    <Button variant="text" icon="bell-off-outline" onPress={cancelReminder}>
-      Cancel reminder
-    </Button>
-  ) : (
-    <Button variant="text" icon="bell-outline" onPress={requestReminder}>
-      Remind me when they open
+  return (
+    <Button
+      variant="text"
+      onPress={isScheduled ? cancelReminder : requestReminder}>
+      {isScheduled ? 'Cancel reminder' : 'Remind me'}
     </Button>
   );
 };
@@ -41,18 +42,33 @@ const OfficeHoursNotice = ({ action, now }) => {
   }
   const { opensAt, holidayName } = closure;
   const reason = holidayName ? ` for ${holidayName}` : '';
-  const opensBeforeDeadline = getActionState(action, opensAt) === 'published';
-  const advice = opensBeforeDeadline
-    ? 'You can still leave a voicemail.'
-    : 'This action ends before then, so leave a voicemail.';
+  const openingText = isSameDay(opensAt, now)
+    ? formatTime(opensAt)
+    : formatDateTime(opensAt);
+  const message = `Washington offices are closed${reason} until ${openingText} your time.`;
 
+  if (getActionState(action, opensAt) === 'closed') {
+    return (
+      <Notice
+        tone="urgent"
+        icon="clock-outline"
+        message={`${message} This action ends before then, so leave a voicemail.`}
+      />
+    );
+  }
   return (
-    <Notice
-      icon="clock-outline"
-      message={`Washington offices are closed${reason} until ${formatDateTime(opensAt)} your time. ${advice}`}>
-      {opensBeforeDeadline && <ReminderButton action={action} time={opensAt} />}
-    </Notice>
+    <View style={styles.line}>
+      <SecondaryText variant="bodySmall" style={styles.message}>
+        {message}
+      </SecondaryText>
+      <ReminderButton action={action} time={opensAt} />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  message: { flexGrow: 1, flexBasis: 160 },
+});
 
 export default OfficeHoursNotice;

@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { canUseChannel, CONTACT_CHANNELS } from '../../utils/targets';
-import { CHANNEL_LABELS } from './channelButtons';
+import { CHANNEL_LABELS } from './channelOptions';
 import OfficeRows from './OfficeRows';
 import Script from './Script';
 

@@ -14,14 +14,20 @@ import { canUseChannel } from '../../utils/targets';
 import ContactStatuses from './ContactStatuses';
 import OfficialSheet from './OfficialSheet';
 
+function describeMainContact(official, action) {
+  if (action.methods.includes('call')) {
+    const [office] = listCallableOffices(official);
+    return office ? formatPhoneNumber(office.phone) : 'No phone listed';
+  }
+  return canUseChannel(action, official, 'tweet')
+    ? `@${official.socialHandle}`
+    : null;
+}
+
 function describeTarget(official, { action, user }) {
-  const [office] = listCallableOffices(official);
-  const phoneText = office
-    ? formatPhoneNumber(office.phone)
-    : 'No phone listed';
   return [
     formatSeat(official),
-    action.methods.includes('call') && phoneText,
+    describeMainContact(official, action),
     action.targetMode === 'specific' &&
       isOwnOfficial(official, user) &&
       'Represents you',

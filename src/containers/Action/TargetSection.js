@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Notice from '../../components/Notice';
 import Section from '../../components/Section';
-import { canUseChannel } from '../../utils/targets';
+import { canUseChannel, CONTACT_CHANNELS } from '../../utils/targets';
 import OfficeHoursNotice from './OfficeHoursNotice';
 import TargetNotices from './TargetNotices';
 import TargetRow from './TargetRow';
@@ -17,9 +18,9 @@ const TargetSection = ({ participation }) => {
     ? targets
     : targets.slice(0, COLLAPSED_ROW_COUNT);
   const isSpecific = action.targetMode === 'specific';
-  const canCall =
-    state === 'published' &&
-    targets.some(official => canUseChannel(action, official, 'call'));
+  const isUsable = channel =>
+    targets.some(official => canUseChannel(action, official, channel));
+  const canCall = state === 'published' && isUsable('call');
 
   return (
     <Section title={isSpecific ? 'Who to contact' : 'Your officials'}>
@@ -40,6 +41,9 @@ const TargetSection = ({ participation }) => {
         </Card>
       )}
       <TargetNotices participation={participation} />
+      {targets.length > 0 && !CONTACT_CHANNELS.some(isUsable) && (
+        <Notice message="These officials can't be reached in the ways this action offers." />
+      )}
       {canCall && <OfficeHoursNotice action={action} now={now} />}
     </Section>
   );

@@ -1,20 +1,16 @@
 import { formatOfficialName } from '@townbell/common/officials.js';
 import { useState } from 'react';
 
-import {
-  cancelContact,
-  confirmContact,
-  getContactOfficial,
-} from '../../store/contactFlow';
+import { cancelContact, confirmContact } from '../../store/contactAnswers';
+import { getContactOfficial } from '../../store/contactFlow';
 import { useRuntime } from '../../store/runtimeContext';
 
-/** Returns "Sen. Dana Okafor · Washington office · 1 of 3", or a donation's recipient. */
+/** Returns "Sen. Dana Okafor · 1 of 3", or a donation's recipient. */
 export function describeContact(contact) {
-  const { action, office, officials, officialIndex } = contact;
+  const { action, officials, officialIndex } = contact;
   const official = getContactOfficial(contact);
   return [
     official ? formatOfficialName(official) : action.publisher.name,
-    office && `${office.city} office`,
     officials.length > 1 && `${officialIndex + 1} of ${officials.length}`,
   ]
     .filter(Boolean)

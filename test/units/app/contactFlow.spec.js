@@ -4,6 +4,8 @@ import { completionQueueAtom } from '../../../src/store/completionQueue';
 import {
   cancelContact,
   confirmContact,
+} from '../../../src/store/contactAnswers';
+import {
   launchStatusAtom,
   pendingContactAtom,
   startContact,

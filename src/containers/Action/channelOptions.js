@@ -16,11 +16,17 @@ export const CHANNEL_LABELS = {
   donate: { ...METHOD_LABELS.donate, name: 'Donate' },
 };
 
+const DONE_LABELS = {
+  call: 'Called today',
+  email: 'Emailed',
+  fax: 'Faxed',
+  tweet: 'Tweeted',
+  website: 'Wrote on their website',
+  petition: 'Signed',
+};
+
 function getCallLabel({ officials, reachableCount, isRetry }) {
   const callCount = officials.length;
-  if (callCount === 0) {
-    return 'Call';
-  }
   if (callCount === 1) {
     return `${isRetry ? 'Redial' : 'Call'} ${formatOfficialSalutation(officials[0])}`;
   }
@@ -33,48 +39,45 @@ function getCallLabel({ officials, reachableCount, isRetry }) {
   return callCount === 2 ? 'Call both' : `Call all ${callCount}`;
 }
 
-function buildButton(
+function buildOption(
   channel,
   { label = CHANNEL_LABELS[channel].name, isDone = false } = {},
 ) {
-  return {
-    channel,
-    label,
-    isDone,
-    icon: isDone ? 'check' : CHANNEL_LABELS[channel].icon,
-  };
+  return isDone
+    ? { channel, isDone, label: DONE_LABELS[channel], icon: 'check' }
+    : { channel, isDone, label, icon: CHANNEL_LABELS[channel].icon };
 }
 
-function listContactButtons(participation) {
+function listContactOptions(participation) {
   const { action, user } = participation;
   // Without an address, each button asks for it and then carries on.
   if (action.targetMode === 'my_officials' && !user.state) {
     return CONTACT_CHANNELS.filter(
       channel => channel !== 'website' && isChannelOffered(action, channel),
-    ).map(channel => buildButton(channel));
+    ).map(channel => buildOption(channel));
   }
   return CONTACT_CHANNELS.flatMap(channel => {
     const plan = planContacts(channel, participation);
-    const button = buildButton(channel, {
+    const option = buildOption(channel, {
       label: channel === 'call' ? getCallLabel(plan) : undefined,
       isDone: plan.officials.length === 0,
     });
-    return plan.reachableCount > 0 ? [button] : [];
+    return plan.reachableCount > 0 ? [option] : [];
   });
 }
 
 /** Lists `{ channel, label, icon, isDone }` for each method that can work, main one first. */
-export function listChannelButtons(participation) {
+export function listChannelOptions(participation) {
   const { action } = participation;
-  const buttons = listContactButtons(participation);
+  const options = listContactOptions(participation);
   if (action.methods.includes('petition')) {
-    buttons.push(buildButton('petition', { isDone: hasSigned(action) }));
+    options.push(buildOption('petition', { isDone: hasSigned(action) }));
   }
   if (
     action.methods.includes('donate') &&
     isAllowedDonationUrl(action.donateUrl, action.publisher.domains)
   ) {
-    buttons.push(buildButton('donate'));
+    options.push(buildOption('donate'));
   }
-  return buttons;
+  return options;
 }
