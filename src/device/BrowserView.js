@@ -1,5 +1,6 @@
 import { parseHttpsUrl } from '@townbell/common/urls.js';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 // Payment pages move between domains and embed about:blank frames, so only the
@@ -17,6 +18,27 @@ function isRequestAllowed({ url, isTopFrame }) {
  */
 const BrowserView = ({ url, onUrlChange, renderLoading, renderError }) => {
   const [sourceUrl, setSourceUrl] = useState(url);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const webViewRef = useRef(null);
+
+  // Android's Back button steps through the page's history before it leaves.
+  useEffect(() => {
+    if (canGoBack) {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          webViewRef.current.goBack();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }
+  }, [canGoBack]);
+
+  const trackNavigation = state => {
+    setCanGoBack(state.canGoBack);
+    onUrlChange(state.url);
+  };
 
   const openWindowInPlace = ({ nativeEvent: { targetUrl } }) => {
     if (parseHttpsUrl(targetUrl)) {
@@ -26,12 +48,13 @@ const BrowserView = ({ url, onUrlChange, renderLoading, renderError }) => {
 
   return (
     <WebView
+      ref={webViewRef}
       source={{ uri: sourceUrl }}
       // URLs outside this list would be handed to the system instead of refused.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={isRequestAllowed}
       onOpenWindow={openWindowInPlace}
-      onNavigationStateChange={state => onUrlChange(state.url)}
+      onNavigationStateChange={trackNavigation}
       startInLoadingState
       renderLoading={renderLoading}
       renderError={renderError}
