@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 // Packages that ship ES modules or JSX, which Jest must transform.
 const TRANSFORMED_PACKAGES = [
   '@gorhom',
@@ -5,16 +7,16 @@ const TRANSFORMED_PACKAGES = [
   '@notifee',
   '@react-native',
   '@react-navigation',
+  'color',
   'react-native',
   'standard-navigation',
   'uuid',
 ];
 
-module.exports = {
-  rootDir: '..',
+const sharedConfig = {
+  rootDir: path.join(__dirname, '..'),
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test/units/app'],
-  testMatch: ['**/*.spec.js'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: [
     '<rootDir>/test/units/app/support/mockNativeLibraries.js',
@@ -26,6 +28,24 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+};
+
+/** `platform` selects React Native's .ios.js or .android.js modules. */
+function createProject(platform, testPattern) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: [testPattern],
+  };
+}
+
+module.exports = {
+  rootDir: '..',
+  projects: [
+    createProject('ios', '**/*.spec.js'),
+    createProject('android', '**/entryPoint.spec.js'),
   ],
   maxWorkers: 2,
   testTimeout: 120_000,

@@ -1,0 +1,52 @@
+// Runs once per platform; see `projects` in test/jest.app.config.cjs.
+import { renderAsync, screen } from '@testing-library/react-native';
+import { AppRegistry, Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+// These native libraries publish no mock.
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+}));
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+jest.mock('react-native-config', () => ({
+  API_URL: 'https://api.example.test',
+}));
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  getGenericPassword: jest.fn().mockResolvedValue(false),
+  setGenericPassword: jest.fn(),
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+jest.useFakeTimers();
+
+// The name that MainActivity.kt and AppDelegate.swift start.
+const NATIVE_COMPONENT_NAME = 'Townbell';
+
+function loadRootComponent() {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../../index');
+  const providersByName = Object.fromEntries(registerComponent.mock.calls);
+  return providersByName[NATIVE_COMPONENT_NAME]();
+}
+
+// Outside the test, so that a cold transform does not count toward its timeout.
+const Root = loadRootComponent();
+
+test(`a first launch on ${Platform.OS} goes from the splash to Welcome`, async () => {
+  await renderAsync(<Root />);
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  expect(BootSplash.hide).toHaveBeenCalled();
+});
