@@ -14,12 +14,15 @@ import { buildPageBounds } from './pageBounds.js';
 
 const NEWEST_FIRST = sql`ORDER BY shown_at DESC, id DESC`;
 
-/** Builds rows from the newest `candidates`, and stops once it has `rowLimit`. */
+/**
+ * Builds rows from the newest `candidates` until it has `rowLimit`. A candidate is
+ * skipped when its row stands at an earlier completion.
+ */
 function selectNewestRows(feed, candidates, rowLimit) {
   return sql`
     SELECT activity.* FROM (${candidates}) candidates
     CROSS JOIN LATERAL (${selectCompletionActivity(feed, raw('candidates'))}) activity
-    WHERE activity.source_id = candidates.source_id
+    WHERE (activity.shown_at, activity.source_id) >= (candidates.shown_at, candidates.source_id)
     ORDER BY candidates.shown_at DESC, candidates.id DESC LIMIT ${rowLimit}`;
 }
 

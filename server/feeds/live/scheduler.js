@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { isConnectionError } from '../../platform/database.js';
+
 // Four frames a second, with a margin for uneven delivery times.
 const TURN_INTERVAL_MS = 270;
 
@@ -41,11 +43,20 @@ export function createFrameScheduler(context) {
         await sleep(Math.max(0, nextTurnTime - performance.now()));
       } catch (error) {
         logger.error({ error }, `Stream "${stream.eventName}" failed`);
-        appendChanges(stream, changes);
+        recoverChanges(stream, changes, error);
         await sleep(TURN_INTERVAL_MS);
       }
     }
     runningLoop = null;
+  }
+
+  function recoverChanges(stream, changes, error) {
+    if (isConnectionError(error)) {
+      appendChanges(stream, changes);
+    } else {
+      // A retry could fail forever. Clients reconnect and reload instead.
+      io.sockets.sockets.forEach(socket => socket.conn.close());
+    }
   }
 
   function appendChanges(stream, changes) {
