@@ -181,3 +181,54 @@ test("a cancellation closes the RSVP buttons on an attendee's open screen", asyn
   ).toBeVisible();
   await expect(findButton(attendeePhone, 'Going')).toBeHidden();
 });
+
+test('an editor creates and publishes an event from the console', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(publisher.editor);
+  await openTab(phone, 'Me');
+  await pressButton(phone, 'Publisher Console');
+  await findButton(phone, 'New action').waitFor();
+  await openTab(phone, 'Events');
+  await pressButton(phone, 'New event');
+
+  await fillField(phone, 'Title', 'Rally for clean water');
+  await pickDate(phone, /^Start date/, `06/10/${NEXT_YEAR}`);
+  await fillField(phone, 'Venue', 'Capitol steps, Albany');
+  await pressButton(phone, 'Save and preview');
+  await pressButton(phone, 'Publish');
+  await pressDialogButton(phone, 'Publish');
+  await pressButton(phone, 'Back');
+
+  await expect(findButton(phone, /^Rally for clean water/)).toContainText(
+    'Published',
+  );
+  const citizen = await createUser(server);
+  expect((await citizen.get('/v1/events')).body.items).toMatchObject([
+    {
+      title: 'Rally for clean water',
+      localStartsAt: `${NEXT_YEAR}-06-10T17:00`,
+      timeZone: 'America/New_York',
+    },
+  ]);
+});
+
+test('editing a duplicate leaves the original unchanged', async ({
+  server,
+  openPhone,
+}) => {
+  const event = await createEvent(server, publisher);
+  const phone = await openPhone(publisher.editor, {
+    link: buildEventLink(event.id),
+  });
+
+  await selectMenuItem(phone, 'Duplicate');
+  await fillField(phone, 'Title', 'Second town hall');
+  await pressButton(phone, 'Save and preview');
+
+  await expect(
+    phone.getByRole('heading', { name: 'Second town hall' }),
+  ).toBeVisible();
+  expect((await fetchEvent(publisher.editor, event)).title).toBe(event.title);
+});
