@@ -6,7 +6,6 @@ import ButtonRow from '../../components/ButtonRow';
 import SecondaryText from '../../components/SecondaryText';
 import { useConfirmation } from '../../store/confirmation';
 import { useRsvpMutation } from '../../store/eventMutations';
-import { useNotificationPrompt } from '../../store/notificationPermission';
 import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { useToast } from '../../store/toast';
@@ -42,22 +41,15 @@ const RsvpButtons = ({ event }) => {
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const promptForNotifications = useNotificationPrompt();
   const currentStatus = event.myRsvp?.status ?? null;
   const isFull = countFreeSeats(event) === 0;
-
-  const showResult = ({ status }) => {
-    showToast({ message: RESULT_MESSAGES[status] });
-    // A user who follows nobody has not been asked, and would miss the promotion.
-    if (status === 'waitlist') {
-      promptForNotifications();
-    }
-  };
 
   const sendRsvp = async status => {
     const question = isFull && FULL_EVENT_QUESTIONS[currentStatus];
     if (!question || (await requestConfirmation(question))) {
-      mutate(status, { onSuccess: showResult });
+      mutate(status, {
+        onSuccess: rsvp => showToast({ message: RESULT_MESSAGES[rsvp.status] }),
+      });
     }
   };
 
