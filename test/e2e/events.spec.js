@@ -232,3 +232,21 @@ test('editing a duplicate leaves the original unchanged', async ({
   ).toBeVisible();
   expect((await fetchEvent(publisher.editor, event)).title).toBe(event.title);
 });
+
+test('choosing Online drops the venue and its error', async ({
+  server,
+  openPhone,
+}) => {
+  const draft = await createEvent(server, publisher, { status: 'draft' });
+  const phone = await openPhone(publisher.editor, {
+    link: buildEventLink(draft.id),
+  });
+  await pressButton(phone, 'Edit');
+  await fillField(phone, 'Venue', '');
+  await pressButton(phone, 'Save and preview');
+  await expect(findText(phone, 'Say where it takes place.')).toBeVisible();
+
+  await phone.getByRole('radio', { name: 'Online' }).click();
+
+  await expect(phone.getByRole('textbox', { name: 'Venue' })).toBeHidden();
+});

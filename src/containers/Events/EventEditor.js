@@ -69,7 +69,7 @@ const EventEditor = ({ event, publisherId }) => {
       <ScrollContent>
         <TextField control={control} name="title" label="Title" />
         <ScheduleFields form={form} />
-        <LocationFields control={control} />
+        <LocationFields form={form} />
         <TextField
           control={control}
           name="capacity"

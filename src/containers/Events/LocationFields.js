@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import ChipsField from '../../components/forms/ChipsField';
@@ -10,11 +11,15 @@ const LOCATION_OPTIONS = [
   { value: true, label: 'Online', icon: 'video-outline' },
 ];
 
-const LocationFields = ({ control }) => {
+const LocationFields = ({ form: { control, clearErrors } }) => {
   const isOnline = useWatch({ control, name: 'online' });
   const { errors } = useFormState({ control, name: 'venue' });
   // A hidden field with an error would block saving with no way to fix it.
   const showsVenue = !isOnline || Boolean(errors.venue);
+
+  // The other kind of event has other rules, so earlier errors may not apply.
+  useEffect(() => clearErrors(['venue', 'state']), [isOnline, clearErrors]);
+
   return (
     <>
       <ChipsField
