@@ -3,11 +3,19 @@
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
+import { useAtomValue } from 'jotai';
+import { useEffect, useRef } from 'react';
 
 import { fetchAction } from '../api/actions';
 import { CACHED } from './cache';
+import { restartQueries } from './queryRestart';
+import { confirmedActionIdsAtom, useSubscription } from './subscriptions';
 
 const ACTIONS_KEY = ['actions'];
+
+function getDetailKey(actionId) {
+  return [...ACTIONS_KEY, 'detail', actionId];
+}
 
 function listActions(data) {
   return data.pages?.flatMap(listActions) ?? data.items ?? [data];
@@ -69,7 +77,7 @@ async function loadAction(queryClient, actionId, signal) {
 
 function getDetailQuery(queryClient, actionId) {
   return {
-    queryKey: [...ACTIONS_KEY, 'detail', actionId],
+    queryKey: getDetailKey(actionId),
     queryFn: ({ signal }) => loadAction(queryClient, actionId, signal),
     ...CACHED,
   };
@@ -82,14 +90,30 @@ export function refreshAction(queryClient, actionId) {
     fetchStatus: 'fetching',
   });
   queryClient.invalidateQueries(
-    { queryKey: getDetailQuery(queryClient, actionId).queryKey },
+    { queryKey: getDetailKey(actionId) },
     { cancelRefetch: false },
   );
+}
+
+/** Reloads the action once its live events start, since a change before that sends none. */
+function useActionSubscription(actionId) {
+  const queryClient = useQueryClient();
+  const isConfirmed = useAtomValue(confirmedActionIdsAtom).includes(actionId);
+  const wasConfirmedRef = useRef(isConfirmed);
+  useSubscription({ actionId });
+
+  useEffect(() => {
+    if (isConfirmed && !wasConfirmedRef.current) {
+      restartQueries(queryClient, getDetailKey(actionId));
+    }
+    wasConfirmedRef.current = isConfirmed;
+  }, [isConfirmed, queryClient, actionId]);
 }
 
 /** Queries one Action, starting from any cached card so that it opens offline. */
 export function useAction(actionId) {
   const queryClient = useQueryClient();
+  useActionSubscription(actionId);
   const findNewestCopy = () => findCachedCopies(queryClient, actionId)[0];
   return useQuery({
     ...getDetailQuery(queryClient, actionId),

@@ -5,12 +5,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { fetchLetter, postLetters, retryLetter } from '../api/letters';
 import { cacheCompletions } from './completionCache';
-
-// Invalidating alone would keep a first load that started before the change.
-async function restartQueries(queryClient, queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
+import { restartQueries } from './queryRestart';
 
 function reloadLetterStatuses(queryClient, actionId) {
   const queryKeys = [['history'], ['letters'], ['actions', 'detail', actionId]];
