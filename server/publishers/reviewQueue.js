@@ -31,7 +31,11 @@ export async function listReviewQueue(database, adminId, { after, limit }) {
 /** Returns any publisher or application with its applicant, official and editors. */
 export async function getPublisherForAdmin(database, adminId, publisherId) {
   const publisher = await database.queryOne(sql`
-    SELECT ${selectAdminColumns(adminId)} FROM publishers WHERE id = ${publisherId}`);
+    SELECT ${selectAdminColumns(adminId)},
+      EXISTS (SELECT FROM publishers other
+        WHERE other.verified AND other.search_name = publishers.search_name
+          AND other.id <> publishers.id) AS is_name_taken
+    FROM publishers WHERE id = ${publisherId}`);
   return {
     ...(await attachOfficial(database, requireFound(publisher))),
     editors: await listEditors(database, publisherId),

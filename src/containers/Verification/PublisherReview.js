@@ -21,6 +21,13 @@ const ReviewDetails = ({ publisher }) => (
         message={`This application was declined. ${publisher.declineReason ?? ''}`}
       />
     )}
+    {publisher.isNameTaken && (
+      <Notice
+        tone="urgent"
+        icon="alert-outline"
+        message="Another verified publisher has this name. If this is its staff, add them there as editors instead."
+      />
+    )}
     <PublisherSummary publisher={publisher} />
     {publisher.website && (
       <Card hasRows>

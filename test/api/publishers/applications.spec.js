@@ -1,7 +1,10 @@
 import { sql } from '../../../server/platform/database.js';
 import { MAX_APPLICATION_COUNT } from '../../../server/publishers/applications.js';
 import { createOfficial } from '../../support/fixtures/officials.js';
-import { APPLICATION_CONTENT } from '../../support/fixtures/publishers.js';
+import {
+  APPLICATION_CONTENT,
+  createPublisher,
+} from '../../support/fixtures/publishers.js';
 import { createUser } from '../../support/fixtures/users.js';
 import { setUpTestServer } from '../../support/testServer.js';
 
@@ -55,6 +58,18 @@ describe('applying', () => {
     const { body } = await submitApplication(overrides).expect(400);
 
     expect(Object.keys(body.error.fields)).toEqual([field]);
+  });
+
+  test.each([
+    ['Clean  water NOW', true],
+    ['Clean Air Now', false],
+  ])('as %j shows admins isNameTaken = %s', async (name, expectedValue) => {
+    await createPublisher(server, { name: 'Clean Water Now' });
+    const { body: application } = await submitApplication({ name });
+
+    const { body } = await admin.get(`/v1/admin/publishers/${application.id}`);
+
+    expect(body.isNameTaken).toBe(expectedValue);
   });
 
   test('ignores a verified flag in the request', async () => {
