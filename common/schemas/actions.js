@@ -46,6 +46,23 @@ export const DEFAULT_ACTION_CONTENT = {
   deadline: null,
 };
 
+const FIELDS_BY_METHOD = {
+  call: ['script'],
+  email: ['emailSubject', 'letterTemplate'],
+  fax: ['emailSubject', 'letterTemplate'],
+  tweet: ['tweetText'],
+  petition: ['petitionText', 'petitionGoal'],
+  donate: ['donateUrl'],
+};
+
+/** Lists the content fields that none of `methods` reads. */
+export function listUnusedFields(methods) {
+  const usedFields = methods.flatMap(method => FIELDS_BY_METHOD[method]);
+  return Object.values(FIELDS_BY_METHOD)
+    .flat()
+    .filter(field => !usedFields.includes(field));
+}
+
 /** What any draft must satisfy. The server checks completeness on publishing. */
 export const actionContentSchema = z.object({
   title: createLineSchema({

@@ -1,4 +1,5 @@
 import { getActionState } from '@townbell/common/actionState.js';
+import { listUnusedFields } from '@townbell/common/schemas/actions.js';
 
 import { sql } from '../platform/database.js';
 import { requireFound } from '../platform/errors.js';
@@ -30,6 +31,18 @@ export function updateContent(transaction, action) {
   return transaction.query(sql`
     UPDATE actions SET (${CONTENT_COLUMNS}) = (${listContentValues(action)})
     WHERE id = ${action.id}`);
+}
+
+/** The fields of methods that are not offered are unchecked, so readers must not get them. */
+export function updatePublicContent(transaction, action) {
+  const nullEntries = listUnusedFields(action.methods).map(field => [
+    field,
+    null,
+  ]);
+  return updateContent(transaction, {
+    ...action,
+    ...Object.fromEntries(nullEntries),
+  });
 }
 
 /**

@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { sql } from '../platform/database.js';
-import { lockOwnAction, updateContent } from './actionRows.js';
+import {
+  lockOwnAction,
+  updateContent,
+  updatePublicContent,
+} from './actionRows.js';
 import { announceActionChange, requireDraftOrPublished } from './lifecycle.js';
 import { requireNoFieldErrors, requireValidEdit } from './publishChecks.js';
 
@@ -42,14 +46,13 @@ export function updateAction(context, userId, actionId, changes) {
     const action = await lockOwnAction(context, transaction, userId, actionId);
     requireDraftOrPublished(action);
     const editedAction = { ...action, ...changes };
-    if (action.state === 'published') {
-      await requireFixedFieldsUnchanged(transaction, action, editedAction);
-      await requireValidEdit(
-        { ...context, database: transaction },
-        editedAction,
-      );
-      announceActionChange(context, transaction, action);
+    if (action.state === 'draft') {
+      await updateContent(transaction, editedAction);
+      return;
     }
-    await updateContent(transaction, editedAction);
+    await requireFixedFieldsUnchanged(transaction, action, editedAction);
+    await requireValidEdit({ ...context, database: transaction }, editedAction);
+    await updatePublicContent(transaction, editedAction);
+    announceActionChange(context, transaction, action);
   });
 }

@@ -2,7 +2,7 @@ import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 import { ApiError } from '../platform/errors.js';
 import { queueActionPush } from '../push/notifications.js';
-import { lockOwnAction } from './actionRows.js';
+import { lockOwnAction, updatePublicContent } from './actionRows.js';
 import { requirePublishable } from './publishChecks.js';
 
 export function announceActionChange({ announcer }, transaction, action) {
@@ -47,6 +47,7 @@ export function publishAction(context, userId, actionId) {
       return;
     }
     await requirePublishable({ ...context, database: transaction }, action);
+    await updatePublicContent(transaction, action);
     await transaction.query(sql`
       UPDATE actions SET state = 'published', published_at = ${context.clock.now()}
       WHERE id = ${actionId}`);

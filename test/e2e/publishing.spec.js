@@ -59,6 +59,34 @@ test('an editor publishes an action to a specific official', async ({
   ]);
 });
 
+test('an editor changes the title of a published action', async ({
+  server,
+  openPhone,
+}) => {
+  const action = await createAction(server, publisher);
+  const page = await openPhone(publisher.editor, { link: CONSOLE_LINK });
+
+  await pressButton(findCard(page, action.title), 'More options');
+  await pressDialogButton(page, 'Edit');
+  await fillField(page, 'Title', 'The vote moved to Friday');
+  await pressButton(page, 'Save changes');
+
+  await expect(findCard(page, 'The vote moved to Friday')).toContainText(
+    'Published',
+  );
+});
+
+test('an editor deletes a saved draft', async ({ openPhone }) => {
+  const page = await startAction(openPhone, 'Call');
+  await pressButton(page, 'Save draft');
+
+  await pressButton(findCard(page, 'Keep the fund'), 'More options');
+  await pressDialogButton(page, 'Delete draft');
+  await pressDialogButton(page, 'Delete');
+
+  await expect(findText(page, 'No actions yet')).toBeVisible();
+});
+
 test('an editor closes an action', async ({ server, openPhone }) => {
   const action = await createAction(server, publisher);
   const page = await openPhone(publisher.editor, { link: CONSOLE_LINK });

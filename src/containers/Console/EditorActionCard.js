@@ -33,10 +33,13 @@ const EditorActionCard = ({ action }) => {
         <Pill tone={tone} icon={icon}>
           {name}
         </Pill>
-        {state === 'published' && <DeadlinePill action={action} />}
-        <SecondaryText variant="bodySmall" style={styles.trailing}>
-          {formatDate(action.publishedAt ?? action.createdAt)}
-        </SecondaryText>
+        {state === 'published' && action.deadline ? (
+          <DeadlinePill action={action} />
+        ) : (
+          <SecondaryText variant="bodySmall">
+            {formatDate(action.publishedAt ?? action.createdAt)}
+          </SecondaryText>
+        )}
       </View>
       <Text variant="titleLarge">{action.title}</Text>
       <View style={styles.line}>
@@ -64,9 +67,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 8,
   },
-  trailing: { marginLeft: 'auto' },
   details: { flexGrow: 1, flexBasis: 112 },
   commands: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
 });

@@ -9,7 +9,7 @@ const ProfileFields = ({ control }) => (
       control={control}
       name="bio"
       label="Bio"
-      hint={`Who you are and what you work for, in up to ${MAX_BIO_LENGTH} characters.`}
+      hint={`Shown on your profile. Up to ${MAX_BIO_LENGTH} characters.`}
     />
     <TextField
       control={control}

@@ -1,4 +1,7 @@
-import { actionContentSchema } from '@townbell/common/schemas/actions.js';
+import {
+  actionContentSchema,
+  listUnusedFields,
+} from '@townbell/common/schemas/actions.js';
 import {
   applicationSchema,
   domainsSchema,
@@ -50,7 +53,7 @@ export const profileFormSchema = publisherProfileSchema.extend({
   domains: domainsFieldSchema,
 });
 
-export const actionFormSchema = actionContentSchema.extend({
+const actionFieldsSchema = actionContentSchema.extend({
   talkingPoints: createListFieldSchema(
     splitTalkingPoints,
     actionContentSchema.shape.talkingPoints,
@@ -61,6 +64,22 @@ export const actionFormSchema = actionContentSchema.extend({
     .transform(parseGoal)
     .pipe(actionContentSchema.shape.petitionGoal),
 });
+
+// The field of a deselected method is hidden, so its error could not be corrected.
+function clearInvalidHiddenFields(values) {
+  const blankEntries = listUnusedFields(values.methods)
+    .filter(
+      field =>
+        !actionFieldsSchema.shape[field].safeParse(values[field]).success,
+    )
+    .map(field => [field, '']);
+  return { ...values, ...Object.fromEntries(blankEntries) };
+}
+
+export const actionFormSchema = z.preprocess(
+  clearInvalidHiddenFields,
+  actionFieldsSchema,
+);
 
 /** The inverse of actionFormSchema. */
 export function convertToFormValues(action) {

@@ -74,6 +74,31 @@ test.each([
   },
 );
 
+describe('the unchecked fields of a method that is not offered', () => {
+  const donateUrl = 'https://other.test/give';
+
+  test('are cleared by publishing', async () => {
+    const callAction = await publishAction(publisher, {
+      methods: ['call'],
+      donateUrl,
+    });
+
+    expect(callAction).toMatchObject({
+      script: ACTION_CONTENT.script,
+      donateUrl: null,
+      petitionGoal: null,
+    });
+  });
+
+  test('stay empty after an edit', async () => {
+    const callAction = await publishAction(publisher, { methods: ['call'] });
+
+    const { body } = await updateAction({ donateUrl }, callAction);
+
+    expect(body.donateUrl).toBeNull();
+  });
+});
+
 test('petition text can change before the first signature', async () => {
   await updateAction({ petitionText: 'New petition text' }).expect(200);
 });

@@ -8,7 +8,11 @@ import {
   pickChangedFields,
 } from '../../../src/containers/Console/formSchemas';
 
-const DRAFT = { ...DEFAULT_ACTION_CONTENT, title: 'Act now' };
+const DRAFT = {
+  ...DEFAULT_ACTION_CONTENT,
+  title: 'Act now',
+  methods: ['petition'],
+};
 
 function parseForm(overrides) {
   return actionFormSchema.safeParse({
@@ -54,6 +58,10 @@ test.each(['1.000', '1,5', '1e3', '10k', '0'])(
     );
   },
 );
+
+test('an invalid hidden field does not block saving', () => {
+  expect(parseForm({ donateUrl: 'not a URL' }).data.donateUrl).toBeNull();
+});
 
 test('only the edited field is sent when saving', () => {
   const { data } = parseForm({ script: 'Hello' });

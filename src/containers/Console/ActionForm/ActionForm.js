@@ -119,7 +119,7 @@ const ActionForm = ({ action }) => {
           control={control}
           name="deadline"
           label={FIELD_LABELS.deadline}
-          hint="Optional. The action closes by itself then, in your time zone."
+          hint="Optional, in your time zone. The action closes then."
         />
       </ScrollContent>
       {isPreviewOpen && (

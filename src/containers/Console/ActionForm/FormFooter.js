@@ -21,7 +21,10 @@ const FormFooter = ({ form, isDraft }) => {
     <>
       {/* An invalid field may be off screen. Above a keyboard, this would cover it. */}
       {invalidLabels.length > 0 && !isKeyboardVisible && (
-        <Notice tone="error" message={`Check ${formatList(invalidLabels)}.`} />
+        <Notice
+          tone="error"
+          message={`Needs a change: ${formatList(invalidLabels)}`}
+        />
       )}
       <FormError control={form.control} />
       {isDraft ? (
