@@ -1,6 +1,6 @@
 import { sql } from '../platform/database.js';
 import { acquireTransactionLock } from '../platform/locks.js';
-import { buildRecipientQuery } from './audience.js';
+import { prepareRecipientQuery } from './audience.js';
 import { ACTION_JOIN, buildUnexpiredCondition } from './messages.js';
 
 /** Serializes a publisher's fan-outs on all processes, which keeps the cap exact. */
@@ -9,7 +9,7 @@ export function acquireFanOutLock(transaction, publisherId) {
 }
 
 async function insertInboxRows(transaction, message, now) {
-  const recipients = await buildRecipientQuery(
+  const recipients = await prepareRecipientQuery(
     transaction,
     message.publisherId,
     now,
