@@ -4,7 +4,9 @@ import { createPublisher } from '../support/fixtures/publishers.js';
 import { createUser } from '../support/fixtures/users.js';
 import {
   fillField,
+  findButton,
   findText,
+  openTab,
   pressButton,
   pressDialogButton,
 } from './support/phone.js';
@@ -165,6 +167,16 @@ test('the preview fills the script for the chosen official', async ({
   await expect(
     findText(page, 'From 10001 to Representative Raman'),
   ).toBeVisible();
+});
+
+test('the Events tab leads to the event form', async ({ openPhone }) => {
+  const page = await openPhone(publisher.editor, { link: CONSOLE_LINK });
+  await findButton(page, 'New action').waitFor();
+
+  await openTab(page, 'Events');
+  await pressButton(page, 'New event');
+
+  await expect(page.getByRole('heading', { name: 'New event' })).toBeVisible();
 });
 
 test.describe('without a fax gateway', () => {

@@ -98,3 +98,17 @@ test('an editor’s new domain takes effect once an admin approves it', async ({
   const { body } = await publisher.editor.get(`/v1/publishers/${publisher.id}`);
   expect(body.domains).toEqual(['cleanwater.test', 'fund.test']);
 });
+
+test('an admin adds an editor by email address', async ({
+  server,
+  openPhone,
+}) => {
+  const publisher = await createPublisher(server, { requestedDomains: [] });
+  const user = await createUser(server, { displayName: 'Noor Haddad' });
+  const page = await openReview({ server, openPhone }, publisher.name);
+
+  await fillField(page, "New editor's email address", user.email);
+  await pressButton(page, 'Add editor');
+
+  await expect(findText(page, 'Noor Haddad')).toBeVisible();
+});

@@ -1,15 +1,37 @@
+import { useState } from 'react';
+
+import Button from '../../components/Button';
 import OverflowMenu from '../../components/OverflowMenu';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
+import SegmentedTabs from '../../components/SegmentedTabs';
 import { useRefetchOnFocus } from '../../components/useRefetchOnFocus';
 import {
   useOwnPublishers,
   useSelectedPublisherId,
 } from '../../store/ownPublishers';
+import PublisherEvents from '../Events/PublisherEvents';
 import ApplicationStatus from './ApplicationStatus';
-import PublisherContent from './PublisherContent';
+import PublisherActions from './PublisherActions';
 import PublisherIntroduction from './PublisherIntroduction';
 import PublisherSwitcher from './PublisherSwitcher';
+
+const TABS = [
+  {
+    value: 'actions',
+    label: 'Actions',
+    List: PublisherActions,
+    createLabel: 'New action',
+    formScreenName: 'ActionEditor',
+  },
+  {
+    value: 'events',
+    label: 'Events',
+    List: PublisherEvents,
+    createLabel: 'New event',
+    formScreenName: 'EventForm',
+  },
+];
 
 function listMenuItems(navigation, publisher) {
   const params = { publisherId: publisher.id };
@@ -36,6 +58,7 @@ function listMenuItems(navigation, publisher) {
 const PublisherConsole = ({ navigation }) => {
   const query = useOwnPublishers();
   const [selectedId, setSelectedId] = useSelectedPublisherId();
+  const [tabValue, setTabValue] = useState('actions');
   const publishers = query.data;
   useRefetchOnFocus(query.refetch);
 
@@ -52,9 +75,23 @@ const PublisherConsole = ({ navigation }) => {
 
   const publisher =
     publishers.find(({ id }) => id === selectedId) ?? publishers[0];
+  const { List, createLabel, formScreenName } = TABS.find(
+    tab => tab.value === tabValue,
+  );
+  const createButton = (
+    <Button
+      icon="plus"
+      onPress={() =>
+        navigation.navigate(formScreenName, { publisherId: publisher.id })
+      }>
+      {createLabel}
+    </Button>
+  );
+
   return (
     <Screen
       title="Publisher Console"
+      footer={publisher.verified && createButton}
       actions={
         <OverflowMenu
           title={publisher.name}
@@ -67,7 +104,10 @@ const PublisherConsole = ({ navigation }) => {
         onChange={setSelectedId}
       />
       {publisher.verified ? (
-        <PublisherContent key={publisher.id} publisherId={publisher.id} />
+        <>
+          <SegmentedTabs tabs={TABS} value={tabValue} onChange={setTabValue} />
+          <List key={publisher.id} publisherId={publisher.id} />
+        </>
       ) : (
         <ApplicationStatus application={publisher} />
       )}
