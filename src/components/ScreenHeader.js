@@ -7,9 +7,9 @@ const MAX_TITLE_SCALE = 1.4;
 
 /** With a `leading` button the title is small; without one it is a tab's large title. */
 const ScreenHeader = ({ title, leading, actions }) => (
-  <View style={styles.header}>
+  <View style={[styles.header, !leading && styles.largeHeader]}>
     {leading}
-    <View style={[styles.title, !leading && styles.largeTitle]}>
+    <View style={leading ? styles.title : styles.largeTitle}>
       {title ? (
         <Text
           role="heading"
@@ -32,7 +32,18 @@ const styles = StyleSheet.create({
     padding: 4,
   },
   title: { flex: 1, paddingHorizontal: 4 },
-  largeTitle: { paddingLeft: SCREEN_MARGIN - 4 },
+  // With large text the actions move below the title instead of breaking its word.
+  largeHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+  },
+  largeTitle: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: SCREEN_MARGIN - 4,
+    paddingRight: 4,
+  },
 });
 
 export default ScreenHeader;

@@ -47,7 +47,7 @@ const ActivityRow = ({ activity, isOwn, onSelectPerson }) => {
         <View style={styles.content}>
           <View style={styles.texts}>
             <Text variant="bodyLarge">
-              <Text style={FONTS.bold}>{isOwn ? 'You' : displayName}</Text>{' '}
+              <Text style={FONTS.bold}>{displayName}</Text>{' '}
               {describeActivity(activity)}
             </Text>
             <SecondaryText numberOfLines={2}>{activity.title}</SecondaryText>

@@ -22,7 +22,7 @@ const ConnectionPill = () => {
 };
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '40%', marginRight: SCREEN_MARGIN - 4 },
+  container: { marginRight: SCREEN_MARGIN - 4 },
 });
 
 export default ConnectionPill;

@@ -22,9 +22,7 @@ const MostActiveCard = ({ action }) => {
       onPress={() => navigation.navigate('Action', { actionId: action.id })}
       style={styles.card}>
       <View style={styles.texts}>
-        <Text
-          variant="headlineMedium"
-          style={[styles.total, { color: colors.primary }]}>
+        <Text variant="headlineMedium" style={{ color: colors.primary }}>
           {formatCount(completionCount)}
         </Text>
         <Text variant="labelLarge" numberOfLines={2}>
@@ -43,7 +41,6 @@ const MostActiveCard = ({ action }) => {
 const styles = StyleSheet.create({
   card: { width: 236 },
   texts: { gap: 4 },
-  total: { fontVariant: ['tabular-nums'] },
 });
 
 export default memo(MostActiveCard);

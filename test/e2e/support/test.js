@@ -14,7 +14,7 @@ const PERMISSION_STORAGE_ITEMS = [
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
-async function buildStorageState(origin, user) {
+export async function buildStorageState(origin, user) {
   const { body: profile } = await user.get('/v1/me').expect(200);
   const session = JSON.stringify({ token: user.token, user: profile });
   return {
