@@ -44,6 +44,9 @@ async function buildFrames(context, changes) {
     findChangedCompletionRows(database, 'friends', changes),
     findChangedRsvpRows(database, changes),
   ]);
+  if (publicRows.length + friendRows.length + rsvpRows.length === 0) {
+    return [];
+  }
   const community = indexRows(publicRows, changes);
   const friends = indexRows([...friendRows, ...rsvpRows], changes);
 
@@ -71,5 +74,6 @@ async function buildFrames(context, changes) {
 export const additionStream = {
   eventName: SERVER_EVENTS.activityNew,
   maxBatchSize: 5000,
+  hasPriority: true,
   buildFrames,
 };

@@ -2,12 +2,15 @@ import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { findCounters } from '../counters.js';
 import { collectIds } from './changedRows.js';
-import { groupFrames, listLocalSockets } from './viewers.js';
+import { findLocalSockets, groupFrames, listLocalSockets } from './viewers.js';
 
 async function buildFrames(context, changes) {
   const changedActionIds = new Set(collectIds(changes, 'actionId'));
   const newWatcherIds = new Set(collectIds(changes, 'socketId'));
-  const sockets = listLocalSockets(context);
+  const sockets =
+    changedActionIds.size > 0
+      ? listLocalSockets(context)
+      : findLocalSockets(context, [...newWatcherIds]);
   const dueIdsBySocket = new Map(
     sockets.map(socket => [
       socket,

@@ -16,10 +16,12 @@ function buildPayload(entries) {
 
 // Subscriptions are ignored: a phone on another screen holds these rows in its cache.
 async function buildFrames(context, changes) {
-  const index = createAudienceIndex();
-  for (const entry of await findRemovals(context.database, changes)) {
-    index.addItem(entry, entry.audience);
+  const entries = await findRemovals(context.database, changes);
+  if (entries.length === 0) {
+    return [];
   }
+  const index = createAudienceIndex();
+  entries.forEach(entry => index.addItem(entry, entry.audience));
   return groupFrames(
     listLocalSockets(context),
     socket => index.getViewerKey(socket.data.userId),

@@ -9,9 +9,10 @@ const TURN_INTERVAL_MS = 270;
  * Streams with queued changes take turns, and a turn sends each socket at most
  * one frame. That caps a phone's frame rate over all streams together.
  *
- * A stream is `{ eventName, maxBatchSize, buildFrames }`, where
+ * A stream is `{ eventName, maxBatchSize, hasPriority?, buildFrames }`, where
  * `buildFrames(context, changes, deferChange)` resolves to `{ socketIds, payload }`
- * frames. Turns never overlap, so a later frame describes a later database state.
+ * frames. The one with `hasPriority` gets every second turn. Turns never overlap,
+ * so a later frame describes a later database state.
  */
 export function createFrameScheduler(context) {
   const { io, logger } = context;
@@ -32,9 +33,22 @@ export function createFrameScheduler(context) {
     return frames.length > 0 ? emitTime + TURN_INTERVAL_MS : emitTime;
   }
 
-  // A Map iterates in insertion order, so a stream that is queued again goes last.
+  // A Map iterates in insertion order, so the first stream has waited longest.
+  function selectNextStream(previousStream) {
+    const streams = [...queuesByStream.keys()];
+    const otherStreams = streams.filter(stream => stream !== previousStream);
+    return (
+      otherStreams.find(stream => stream.hasPriority) ??
+      otherStreams[0] ??
+      previousStream
+    );
+  }
+
   async function runLoop() {
-    for (const [stream, queue] of queuesByStream) {
+    let stream = null;
+    while (queuesByStream.size > 0) {
+      stream = selectNextStream(stream);
+      const queue = queuesByStream.get(stream);
       queuesByStream.delete(stream);
       const changes = queue.slice(0, stream.maxBatchSize);
       appendChanges(stream, queue.slice(stream.maxBatchSize));

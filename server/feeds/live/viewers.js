@@ -28,6 +28,10 @@ export function listLocalSockets({ io }) {
   return [...io.sockets.sockets.values()];
 }
 
+export function findLocalSockets({ io }, socketIds) {
+  return socketIds.flatMap(id => io.sockets.sockets.get(id) ?? []);
+}
+
 export function isViewingFeed(socket, feed) {
   return socket.data.subscriptions.feeds.includes(feed);
 }

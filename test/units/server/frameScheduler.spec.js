@@ -64,8 +64,27 @@ test('a backlog in one stream does not starve another', async () => {
 
   expect(frames.map(([eventName]) => eventName)).toEqual([
     'rows',
-    'rows',
     'counters',
+    'rows',
+    'rows',
+  ]);
+});
+
+test('the priority stream gets every second turn', async () => {
+  const rowStream = {
+    ...createStream('rows', { maxBatchSize: 1 }),
+    hasPriority: true,
+  };
+  scheduler.enqueueChanges(createStream('counters'), [1]);
+  scheduler.enqueueChanges(createStream('removals'), [2]);
+  scheduler.enqueueChanges(rowStream, [3, 4]);
+
+  const frames = await waitForFrames(4);
+
+  expect(frames.map(([eventName]) => eventName)).toEqual([
+    'counters',
+    'rows',
+    'removals',
     'rows',
   ]);
 });
