@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment } from 'react';
 
 import ConfirmationDialog from './components/ConfirmationDialog';
+import OverlayHost from './components/OverlayHost';
 import PendingLinkOpener from './components/PendingLinkOpener';
 import ContactPrompt from './containers/Action/ContactPrompt';
 import actionScreens from './containers/Action/screens';
@@ -61,7 +61,7 @@ const Routes = () => {
     return <ScreenStack screens={[{ name: 'Welcome', component: Welcome }]} />;
   }
   return (
-    <Fragment key={user.id}>
+    <OverlayHost key={user.id}>
       <ScreenStack
         screens={user.isOnboarded ? MAIN_SCREENS : onboardingScreens}
       />
@@ -69,7 +69,7 @@ const Routes = () => {
       <ContactPrompt />
       <SharePrompt />
       <ConfirmationDialog />
-    </Fragment>
+    </OverlayHost>
   );
 };
 

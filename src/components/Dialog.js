@@ -1,29 +1,25 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-// Built on Modal, not Paper's portal, so it also opens above sheets and pickers
-// and keeps the screen reader's focus inside.
+import Overlay from './Overlay';
+
 const Dialog = ({ title, onClose, children }) => {
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}>
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
-          contentContainerStyle={styles.content}>
-          <Text role="heading" variant="headlineSmall">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
-      </View>
-    </Modal>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        contentContainerStyle={styles.content}>
+        <Text role="heading" variant="headlineSmall">
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+    </Overlay>
   );
 };
 

@@ -1,17 +1,11 @@
-import { Modal } from 'react-native';
-
+import Overlay from './Overlay';
 import Screen from './Screen';
 
 /** A full screen over the current one, for pickers that return a value to a form. */
 const ModalScreen = ({ onClose, ...screenProps }) => (
-  <Modal
-    aria-label={screenProps.title}
-    animationType="slide"
-    statusBarTranslucent
-    navigationBarTranslucent
-    onRequestClose={onClose}>
+  <Overlay label={screenProps.title} onClose={onClose}>
     <Screen onBack={onClose} {...screenProps} />
-  </Modal>
+  </Overlay>
 );
 
 export default ModalScreen;

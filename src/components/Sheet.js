@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Overlay from './Overlay';
 
 // The library's own handle and background are announced as sliders.
 const Handle = () => {
@@ -24,46 +25,40 @@ const Sheet = ({ title, onClose, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}>
-      <GestureHandlerRootView
-        style={[styles.root, { backgroundColor: colors.backdrop }]}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={onClose}
-          style={styles.root}
-        />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          topInset={insets.top}
-          handleComponent={Handle}
-          backgroundComponent={Background}
-          onClose={onClose}>
-          <BottomSheetScrollView>
-            <View
-              style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
-              <Text role="heading" variant="headlineSmall">
-                {title}
-              </Text>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={{ backgroundColor: colors.backdrop }}>
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        onPress={onClose}
+        style={styles.backdrop}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={insets.top}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        onClose={onClose}>
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+            <Text role="heading" variant="headlineSmall">
+              {title}
+            </Text>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
   );
 };
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  backdrop: { flex: 1 },
   background: {
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,

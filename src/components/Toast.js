@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { toastAtom } from '../store/toast';
@@ -31,23 +32,26 @@ const Toast = () => {
     return null;
   }
   return (
-    <Snackbar
-      visible
-      role="alert"
-      duration={Infinity}
-      action={toast.action}
-      onDismiss={() =>
-        setToast(latestToast => (latestToast === toast ? null : latestToast))
-      }
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}>
-      {toast.message}
-    </Snackbar>
+    <KeyboardStickyView style={styles.anchor}>
+      <Snackbar
+        visible
+        role="alert"
+        duration={Infinity}
+        action={toast.action}
+        onDismiss={() =>
+          setToast(latestToast => (latestToast === toast ? null : latestToast))
+        }
+        wrapperStyle={styles.wrapper}
+        style={styles.toast}>
+        {toast.message}
+      </Snackbar>
+    </KeyboardStickyView>
   );
 };
 
 const styles = StyleSheet.create({
-  wrapper: { paddingBottom: 0 },
+  anchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  wrapper: { position: 'relative', paddingBottom: 0 },
   toast: { borderRadius: 12 },
 });
 
