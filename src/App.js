@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Provider as JotaiProvider } from 'jotai';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -12,12 +12,12 @@ import CrashScreen from './components/CrashScreen';
 import Icon from './components/Icon';
 import Routes from './Routes';
 import { RuntimeContext } from './store/runtimeContext';
-import { darkTheme, lightTheme } from './theme';
+import { useSystemTheme } from './theme';
 
 const PAPER_SETTINGS = { icon: props => <Icon {...props} /> };
 
 const App = ({ runtime }) => {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = useSystemTheme();
 
   return (
     <RuntimeContext value={runtime}>

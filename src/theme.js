@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { useColorScheme } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -153,12 +154,12 @@ function createTheme(paperTheme, navigationTheme, palette) {
   };
 }
 
-export const lightTheme = createTheme(
-  MD3LightTheme,
-  DefaultTheme,
-  LIGHT_PALETTE,
-);
-export const darkTheme = createTheme(MD3DarkTheme, DarkTheme, DARK_PALETTE);
+const lightTheme = createTheme(MD3LightTheme, DefaultTheme, LIGHT_PALETTE);
+const darkTheme = createTheme(MD3DarkTheme, DarkTheme, DARK_PALETTE);
+
+export function useSystemTheme() {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
 
 /** Returns the text and fill for tone neutral, info, urgent, done or error. */
 export function getToneColors({ colors }, tone) {
