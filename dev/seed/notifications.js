@@ -5,6 +5,11 @@ import { buildActionLink } from '@townbell/common/links.js';
 import { buildActionPushText } from '@townbell/common/push.js';
 
 import { sql } from '../../server/platform/database.js';
+import {
+  recordActedStage,
+  recordFunnelStage,
+} from '../../server/push/funnel.js';
+import { insertReceipts } from '../../server/push/receipts.js';
 import { insertRows } from './insertRows.js';
 
 const DELIVERY_PROBABILITY = 0.8;
@@ -18,16 +23,22 @@ async function seedPush({ transaction, random, now }, action) {
     FROM follows
     LEFT JOIN participants ON participants.user_id = follows.user_id AND action_id = ${actionId}
     WHERE publisher_id = ${publisherId} AND notify`);
-  const notifications = followers.map(({ userId, hasActed }) => {
+  const recipients = followers.map(({ userId, hasActed }) => {
     const isOpened = random.drawBoolean(OPEN_PROBABILITY) || hasActed;
-    const isRead = isOpened || now - publishedAt > DAY_MS;
-    return { messageId, userId, createdAt: publishedAt, isRead, isOpened };
+    return { userId, actionId, isOpened };
   });
-  const receipts = notifications
+  const notifications = recipients.map(({ userId, isOpened }) => {
+    const isRead = isOpened || now - publishedAt > DAY_MS;
+    return { messageId, userId, createdAt: publishedAt, isRead };
+  });
+  const receipts = recipients
     .filter(
       ({ isOpened }) => random.drawBoolean(DELIVERY_PROBABILITY) || isOpened,
     )
     .map(({ userId }) => ({ messageId, userId, sessionId: randomUUID() }));
+  const openerIds = recipients
+    .filter(({ isOpened }) => isOpened)
+    .map(({ userId }) => userId);
 
   await insertRows(transaction, 'push_messages', [
     {
@@ -38,10 +49,17 @@ async function seedPush({ transaction, random, now }, action) {
       url: buildActionLink(actionId),
       createdAt: publishedAt,
       fannedOutAt: publishedAt,
+      sentCount: recipients.length,
     },
   ]);
   await insertRows(transaction, 'notifications', notifications);
-  await insertRows(transaction, 'push_receipts', receipts);
+  await insertReceipts(transaction, receipts);
+  await recordFunnelStage(
+    transaction,
+    'opened',
+    sql`SELECT ${messageId}::uuid AS message_id, unnest(${openerIds}::uuid[]) AS user_id`,
+  );
+  await recordActedStage(transaction, recipients);
 }
 
 /** Gives each published action the push that it would have sent. */

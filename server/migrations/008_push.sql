@@ -8,16 +8,17 @@ CREATE TABLE push_messages (
   body text NOT NULL,
   url text NOT NULL,
   created_at timestamptz NOT NULL,
-  -- Set in the transaction that writes the recipients' rows.
+  -- Both are set in the transaction that writes the recipients' rows.
   fanned_out_at timestamptz,
+  sent_count integer NOT NULL DEFAULT 0,
   -- Recipients reach the gateway in id order; a restarted job resumes after this one.
   last_sent_user_id uuid NOT NULL DEFAULT '00000000-0000-0000-0000-000000000000',
-  -- The funnel's counts, saved when the recipients' rows are deleted.
-  archived_funnel jsonb,
+  -- The recipients' rows have passed their retention and been deleted.
+  is_purged boolean NOT NULL DEFAULT false,
   CONSTRAINT only_action_pushes_have_publisher CHECK ((action_id IS NULL) = (publisher_id IS NULL))
 );
 CREATE INDEX push_messages_by_publisher ON push_messages (publisher_id, fanned_out_at);
-CREATE INDEX push_messages_by_age ON push_messages (fanned_out_at) WHERE archived_funnel IS NULL;
+CREATE INDEX push_messages_by_age ON push_messages (fanned_out_at) WHERE NOT is_purged;
 
 -- The inbox. It has no foreign keys, because checking them triples the fan-out's time.
 CREATE TABLE notifications (
@@ -25,19 +26,37 @@ CREATE TABLE notifications (
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
   is_read boolean NOT NULL DEFAULT false,
-  is_opened boolean NOT NULL DEFAULT false,
   PRIMARY KEY (message_id, user_id)
 );
 CREATE INDEX notifications_by_user ON notifications (user_id, created_at);
 
--- One row for each signed-in device that acknowledged a notification. It
--- outlives the session, so that signing out does not lower the delivered count.
+-- One row for each signed-in device that acknowledged a notification.
 CREATE TABLE push_receipts (
   message_id uuid NOT NULL,
   user_id uuid NOT NULL,
   session_id uuid NOT NULL,
   PRIMARY KEY (message_id, user_id, session_id),
   FOREIGN KEY (message_id, user_id) REFERENCES notifications ON DELETE CASCADE
+);
+
+CREATE TYPE funnel_stage AS ENUM ('delivered', 'opened', 'acted');
+
+-- The stages that a recipient has reached. The primary key counts each person once.
+CREATE TABLE funnel_entries (
+  message_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  stage funnel_stage NOT NULL,
+  PRIMARY KEY (message_id, user_id, stage),
+  FOREIGN KEY (message_id, user_id) REFERENCES notifications ON DELETE CASCADE
+);
+
+-- Totals of funnel_entries, which they outlive. Stripes spread simultaneous writers.
+CREATE TABLE funnel_counters (
+  message_id uuid NOT NULL REFERENCES push_messages,
+  stage funnel_stage NOT NULL,
+  stripe smallint NOT NULL,
+  user_count integer NOT NULL,
+  PRIMARY KEY (message_id, stage, stripe)
 );
 
 CREATE TABLE devices (

@@ -34,23 +34,45 @@ export async function prepareRecipientQuery(transaction, publisherId, now) {
     )`;
 }
 
-/** Counts the followers that a publish would notify now, and those it would not. */
-export function getAudience({ database, clock }, publisherId) {
+/** `notifiedCount` is an SQL expression, which may use the other two counts. */
+function readAudience(database, publisherId, notifiedCount) {
+  return database.queryOne(sql`
+    WITH followers AS MATERIALIZED (
+      SELECT follower_count,
+        (SELECT count(*) FROM follows WHERE publisher_id = ${publisherId} AND NOT notify)
+          AS muted_count
+      FROM publishers WHERE id = ${publisherId}
+    )
+    SELECT follower_count, muted_count, ${notifiedCount} AS notified_count FROM followers`);
+}
+
+async function countAudience(database, publisherId, now) {
+  const messageIds = await listRecentMessageIds(database, publisherId, now);
+  // Nobody can be at the cap, so the recipients need not be read.
+  if (messageIds.length < DAILY_PUSH_CAP) {
+    return readAudience(
+      database,
+      publisherId,
+      sql`follower_count - muted_count`,
+    );
+  }
   return database.runTransaction(async transaction => {
     const recipients = await prepareRecipientQuery(
       transaction,
       publisherId,
-      clock.now(),
+      now,
     );
-    const counts = await transaction.queryOne(sql`
-      SELECT count(*) AS follower_count,
-        (SELECT count(*) FROM (${recipients}) AS recipients) AS notified_count,
-        count(*) FILTER (WHERE NOT notify) AS muted_count
-      FROM follows WHERE publisher_id = ${publisherId}`);
-    const { followerCount, notifiedCount, mutedCount } = counts;
-    return {
-      ...counts,
-      cappedCount: followerCount - notifiedCount - mutedCount,
-    };
+    return readAudience(
+      transaction,
+      publisherId,
+      sql`(SELECT count(*) FROM (${recipients}) AS recipients)`,
+    );
   });
+}
+
+/** Counts the followers that a publish would notify now, and those it would not. */
+export async function getAudience({ database, clock }, publisherId) {
+  const counts = await countAudience(database, publisherId, clock.now());
+  const { followerCount, notifiedCount, mutedCount } = counts;
+  return { ...counts, cappedCount: followerCount - notifiedCount - mutedCount };
 }

@@ -16,9 +16,14 @@ async function insertInboxRows(transaction, message, now) {
   );
   // Sorted rows fill both indexes page by page.
   await transaction.query(sql`
-    INSERT INTO notifications (message_id, user_id, created_at)
-    SELECT ${message.id}, user_id, ${now} FROM (${recipients}) AS recipients
-    ORDER BY user_id`);
+    WITH inbox_rows AS (
+      INSERT INTO notifications (message_id, user_id, created_at)
+      SELECT ${message.id}, user_id, ${now} FROM (${recipients}) AS recipients
+      ORDER BY user_id
+      RETURNING 1
+    )
+    UPDATE push_messages SET sent_count = (SELECT count(*) FROM inbox_rows)
+    WHERE id = ${message.id}`);
 }
 
 /**

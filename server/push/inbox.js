@@ -3,6 +3,7 @@ import { MAX_UNREAD_COUNT } from '@townbell/common/push.js';
 import { empty, sql } from '../platform/database.js';
 import { requireFound } from '../platform/errors.js';
 import { buildPage } from '../platform/paging.js';
+import { recordActedStage, recordFunnelStage } from './funnel.js';
 import {
   ACTION_JOIN,
   buildPush,
@@ -54,14 +55,22 @@ export async function markNotificationsRead(database, userId, through) {
 }
 
 /** Opening a notification also reads it and proves its delivery. */
-export function markNotificationOpened(database, session, messageId) {
-  return database.runTransaction(async transaction => {
-    requireFound(
+export async function markNotificationOpened(database, session, messageId) {
+  const notification = await database.runTransaction(async transaction => {
+    const row = requireFound(
       await transaction.queryOne(sql`
-        UPDATE notifications SET is_read = true, is_opened = true
-        WHERE message_id = ${messageId} AND user_id = ${session.userId}
-        RETURNING message_id`),
+        UPDATE notifications SET is_read = true FROM push_messages
+        WHERE push_messages.id = message_id
+          AND message_id = ${messageId} AND user_id = ${session.userId}
+        RETURNING user_id, action_id`),
     );
     await insertReceipts(transaction, buildReceipts([messageId], session));
+    await recordFunnelStage(
+      transaction,
+      'opened',
+      sql`SELECT ${messageId}::uuid AS message_id, ${session.userId}::uuid AS user_id`,
+    );
+    return row;
   });
+  await recordActedStage(database, [notification]);
 }

@@ -1,5 +1,7 @@
+import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { startInterval } from '../platform/intervals.js';
 import { DELIVERY_TASKS } from './delivery.js';
+import { recordActedStage } from './funnel.js';
 import { listenForAcknowledgements } from './receipts.js';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
@@ -20,6 +22,9 @@ export default {
   },
   start(context) {
     listenForAcknowledgements(context);
+    context.announcer.subscribe(ANNOUNCEMENTS.completionChanged, completions =>
+      recordActedStage(context.database, completions),
+    );
     return startInterval(
       {
         name: 'push resend',

@@ -4,6 +4,7 @@ import DataLoader from 'dataloader';
 
 import { sql } from '../platform/database.js';
 import { handleSocketEvent } from '../platform/sockets.js';
+import { recordFunnelStage } from './funnel.js';
 
 const BATCH_DELAY_MS = 100;
 const MAX_BATCH_SIZE = 5000;
@@ -12,8 +13,8 @@ const MAX_BATCH_SIZE = 5000;
  * Stores each `{ messageId, userId, sessionId }` that names a notification of
  * that user. Repeats, and notifications that are being deleted, are skipped.
  */
-export async function insertReceipts(database, receipts) {
-  await database.query(sql`
+export function insertReceipts(database, receipts) {
+  const insertStatement = sql`
     INSERT INTO push_receipts (message_id, user_id, session_id)
     SELECT receipts.message_id, receipts.user_id, receipts.session_id
     FROM unnest(
@@ -27,7 +28,9 @@ export async function insertReceipts(database, receipts) {
       FOR KEY SHARE SKIP LOCKED
     ) AS notification
     ORDER BY receipts.message_id, receipts.session_id
-    ON CONFLICT DO NOTHING`);
+    ON CONFLICT DO NOTHING
+    RETURNING message_id, user_id`;
+  return recordFunnelStage(database, 'delivered', insertStatement);
 }
 
 export function buildReceipts(messageIds, { userId, sessionId }) {

@@ -2,22 +2,20 @@ import { DAY_MS } from '@townbell/common/constants.js';
 import { NOTIFICATION_RETENTION_DAYS } from '@townbell/common/push.js';
 
 import { sql } from '../platform/database.js';
-import { countFunnel } from './funnel.js';
 
 /** Deletes the inbox rows of one message sent before `cutoff`; returns false if none is left. */
-async function archiveNextMessage(transaction, cutoff) {
+async function purgeNextMessage(transaction, cutoff) {
   const message = await transaction.queryOne(sql`
     SELECT id AS message_id, action_id FROM push_messages
-    WHERE fanned_out_at < ${cutoff} AND archived_funnel IS NULL
+    WHERE fanned_out_at < ${cutoff} AND NOT is_purged
     LIMIT 1 FOR UPDATE SKIP LOCKED`);
   if (!message) {
     return false;
   }
   const { messageId, actionId } = message;
   if (actionId) {
-    const funnel = await countFunnel(transaction, message);
     await transaction.query(
-      sql`UPDATE push_messages SET archived_funnel = ${funnel} WHERE id = ${messageId}`,
+      sql`UPDATE push_messages SET is_purged = true WHERE id = ${messageId}`,
     );
   } else {
     await transaction.query(
@@ -36,7 +34,7 @@ export async function deleteOldNotifications({ database, clock }) {
   let hasMoreMessages = true;
   while (hasMoreMessages) {
     hasMoreMessages = await database.runTransaction(transaction =>
-      archiveNextMessage(transaction, cutoff),
+      purgeNextMessage(transaction, cutoff),
     );
   }
 }

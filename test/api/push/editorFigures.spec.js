@@ -15,6 +15,14 @@ import {
 } from '../../support/fixtures/push.js';
 import { createUser } from '../../support/fixtures/users.js';
 import { setUpTestServer } from '../../support/testServer.js';
+import { waitUntil } from '../../support/waitUntil.js';
+
+const ONE_AT_EACH_STAGE = {
+  sentCount: 1,
+  deliveredCount: 1,
+  openedCount: 1,
+  actedCount: 1,
+};
 
 const server = setUpTestServer();
 
@@ -22,6 +30,13 @@ async function getFunnel(publisher, action) {
   return (
     await publisher.editor.get(`/v1/actions/${action.id}/funnel`).expect(200)
   ).body;
+}
+
+/** A completion reaches the funnel after its response, by announcement. */
+function waitForActedStage(publisher, action) {
+  return waitUntil(
+    async () => (await getFunnel(publisher, action)).actedCount > 0,
+  );
 }
 
 async function openNewestNotification(user) {
@@ -62,6 +77,29 @@ test('the audience splits followers into notified, muted and capped', async () =
   });
 });
 
+test('under the cap, the audience reflects a mute and an unfollow', async () => {
+  const publisher = await createPublisher(server);
+  const [mutingFollower, leavingFollower] = await Promise.all(
+    [true, false, true].map(notify =>
+      createFollower(server, publisher, { notify }),
+    ),
+  );
+  const followPath = `/v1/publishers/${publisher.id}/follow`;
+  await mutingFollower.put(followPath, { notify: false });
+  await leavingFollower.delete(followPath);
+
+  const response = await publisher.editor.get(
+    `/v1/publishers/${publisher.id}/audience`,
+  );
+
+  expect(response.body).toEqual({
+    followerCount: 2,
+    notifiedCount: 1,
+    mutedCount: 1,
+    cappedCount: 0,
+  });
+});
+
 test('the funnel counts the people at each stage', async () => {
   const publisher = await createPublisher(server);
   const [signer, reader, recipient] = await Promise.all(
@@ -72,8 +110,10 @@ test('the funnel counts the people at each stage', async () => {
   await acknowledgePending(recipient);
   await openNewestNotification(reader);
   await openNewestNotification(signer);
+  await signPetition(recipient, action);
   await signPetition(signer, action);
   await signPetition(await createUser(server), action);
+  await waitForActedStage(publisher, action);
 
   expect(await getFunnel(publisher, action)).toEqual({
     sentCount: 4,
@@ -92,6 +132,30 @@ test('a person with two devices is delivered to once', async () => {
   await acknowledgePending(tablet);
 
   expect((await getFunnel(publisher, action)).deliveredCount).toBe(1);
+});
+
+test('simultaneous opens on several devices count a signer once', async () => {
+  const { publisher, follower } = await createFollowedPublisher(server);
+  const devices = await Promise.all(
+    Array.from({ length: 6 }, () => createDevice(server, follower)),
+  );
+  const action = await publishAndSend(server, publisher);
+  await signPetition(follower, action);
+
+  await Promise.all(devices.map(openNewestNotification));
+
+  expect(await getFunnel(publisher, action)).toEqual(ONE_AT_EACH_STAGE);
+});
+
+test('deleting an account leaves the funnel unchanged', async () => {
+  const { publisher, follower } = await createFollowedPublisher(server);
+  const action = await publishAndSend(server, publisher);
+  await signPetition(follower, action);
+  await openNewestNotification(follower);
+
+  await follower.delete('/v1/me').expect(204);
+
+  expect(await getFunnel(publisher, action)).toEqual(ONE_AT_EACH_STAGE);
 });
 
 test('the funnel outlives the cleanup of its notifications', async () => {
