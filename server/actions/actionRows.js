@@ -4,6 +4,7 @@ import { listUnusedFields } from '@townbell/common/schemas/actions.js';
 import { sql } from '../platform/database.js';
 import { requireFound } from '../platform/errors.js';
 import { requireEditor } from '../publishers/editors.js';
+import { acquireActionLock } from './actionLocks.js';
 import { ACTION_COLUMNS } from './actionViews.js';
 
 const CONTENT_COLUMNS = sql`
@@ -45,17 +46,16 @@ export function updatePublicContent(transaction, action) {
   });
 }
 
-/**
- * Locks the action for one of its editors and returns it with `state` as of now.
- * FOR UPDATE also waits for completions in progress, which hold a share lock.
- */
+/** Locks the action for one of its editors and returns it with `state` as of now. */
 export async function lockOwnAction({ clock }, transaction, userId, actionId) {
   const owner = await transaction.queryOne(
     sql`SELECT publisher_id FROM actions WHERE id = ${actionId}`,
   );
   await requireEditor(transaction, userId, requireFound(owner).publisherId);
+  await acquireActionLock(transaction, actionId);
+  // FOR UPDATE would also wait for every insert with a foreign key to this row.
   const action = await transaction.queryOne(sql`
-    SELECT ${ACTION_COLUMNS} FROM actions WHERE id = ${actionId} FOR UPDATE`);
+    SELECT ${ACTION_COLUMNS} FROM actions WHERE id = ${actionId} FOR NO KEY UPDATE`);
   return {
     ...action,
     state: getActionState(requireFound(action), clock.now()),

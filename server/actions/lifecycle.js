@@ -2,6 +2,7 @@ import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 import { ApiError } from '../platform/errors.js';
 import { queueActionPush } from '../push/notifications.js';
+import { acquireActionLock } from './actionLocks.js';
 import { lockOwnAction, updatePublicContent } from './actionRows.js';
 import { requirePublishable } from './publishChecks.js';
 
@@ -78,6 +79,7 @@ export function closeAction(context, userId, actionId) {
 
 /** Moves an action in any state to removed. The caller authorizes the admin. */
 export async function removeAction(context, transaction, actionId) {
+  await acquireActionLock(transaction, actionId);
   const action = await transaction.queryOne(sql`
     UPDATE actions SET state = 'removed' WHERE id = ${actionId}
     RETURNING id, publisher_id, published_at`);

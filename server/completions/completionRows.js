@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { getWashingtonDate } from '@townbell/common/calls.js';
 
+import { buildSharedActionLock } from '../actions/actionLocks.js';
 import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 
@@ -67,9 +68,13 @@ export function insertCompletionRows(database, completions, now) {
       WHERE id = ANY(ARRAY(SELECT user_id FROM requested))
         AND deleted_at IS NULL AND suspended_at IS NULL
       FOR NO KEY UPDATE SKIP LOCKED
+    ), locked_actions AS (
+      SELECT action_id, ${buildSharedActionLock(sql`action_id`)}
+      FROM requested GROUP BY action_id ORDER BY action_id
     ), open_actions AS (
+      -- FOR SHARE rereads a row that changed while this statement waited.
       SELECT id FROM actions
-      WHERE id = ANY(ARRAY(SELECT action_id FROM requested))
+      WHERE id = ANY(ARRAY(SELECT action_id FROM locked_actions))
         AND state = 'published' AND (deadline IS NULL OR deadline > ${now})
       FOR SHARE
     ), inserted AS (
