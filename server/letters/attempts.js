@@ -55,13 +55,20 @@ function describeRefusal(sendError) {
     : "The mail server couldn't be reached.";
 }
 
-async function reportFinalFailure(context, transaction, message) {
-  const { channel, completionId, recipient, userId } = message;
+// Waits for a deletion in progress, so that no notice is stored after it.
+function lockSender(transaction, { userId }) {
+  return transaction.query(
+    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+}
+
+async function reportFinalFailure(context, transaction, message, noticeBody) {
+  const { channel, completionId, userId } = message;
   await setCompletionOutcomes(context, transaction, [completionId], 'failed');
   await notifyUsers(context, transaction, {
     userIds: [userId],
     title: `Your ${channel} wasn't sent`,
-    body: `We couldn't get your letter to ${formatOfficialSalutation(recipient)}. You can try again from your history.`,
+    body: noticeBody,
     url: HISTORY_LINK,
   });
 }
@@ -75,10 +82,7 @@ export function recordRefusal(context, message, sendError) {
     : new Date(context.clock.now().getTime() + delayMs);
 
   return context.database.runTransaction(async transaction => {
-    // Waits for a deletion in progress, so that no notice is stored after it.
-    await transaction.query(
-      sql`SELECT FROM users WHERE id = ${message.userId} FOR NO KEY UPDATE`,
-    );
+    await lockSender(transaction, message);
     const nextAttempt = await transaction.queryOne(sql`
       UPDATE outbound_messages
       SET status = ${isFinal ? 'failed' : 'queued'}, attempts = attempts + 1,
@@ -89,10 +93,36 @@ export function recordRefusal(context, message, sendError) {
       return;
     }
     if (isFinal) {
-      await reportFinalFailure(context, transaction, message);
+      await reportFinalFailure(
+        context,
+        transaction,
+        message,
+        `We couldn't get your letter to ${formatOfficialSalutation(message.recipient)}. You can try again from your history.`,
+      );
     } else {
       await enqueueAttempt(transaction, { ...nextAttempt, delayMs });
     }
+    announceLetterChange(context, transaction, message);
+  });
+}
+
+/** Fails the message with `reason`, without another attempt. Idempotent. */
+export function recordCancellation(context, message, reason) {
+  return context.database.runTransaction(async transaction => {
+    await lockSender(transaction, message);
+    const cancelledMessage = await transaction.queryOne(sql`
+      UPDATE outbound_messages SET status = 'failed', error = ${reason}, next_attempt_at = NULL
+      WHERE id = ${message.id} AND status = 'queued'
+      RETURNING id`);
+    if (!cancelledMessage) {
+      return;
+    }
+    await reportFinalFailure(
+      context,
+      transaction,
+      message,
+      `Your letter to ${formatOfficialSalutation(message.recipient)} was cancelled. ${reason}`,
+    );
     announceLetterChange(context, transaction, message);
   });
 }

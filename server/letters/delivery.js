@@ -3,7 +3,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
 import { sql } from '../platform/database.js';
-import { recordAcceptances, recordRefusal } from './attempts.js';
+import {
+  recordAcceptances,
+  recordCancellation,
+  recordRefusal,
+} from './attempts.js';
 
 const BATCH_DELAY_MS = 10;
 const RECORD_RETRY_DELAY_MS = 500;
@@ -19,12 +23,22 @@ async function findQueuedMessages(database, messageIds) {
   const messages = await database.query(sql`
     SELECT messages.id, completion_id, user_id, channel, to_address, sender_name,
       subject, body, attempts, messages.created_at,
-      (SELECT email FROM users WHERE id = user_id) AS reply_to,
+      users.email AS reply_to, users.suspended_at IS NOT NULL AS is_sender_suspended,
+      (SELECT actions.state = 'removed' FROM completions JOIN actions ON actions.id = action_id
+        WHERE completions.id = completion_id) AS is_action_removed,
       (SELECT json_build_object('name', name, 'lastName', last_name, 'chamber', chamber, 'state', state)
         FROM officials WHERE id = to_official_id) AS recipient
-    FROM outbound_messages messages
+    FROM outbound_messages messages JOIN users ON users.id = user_id
     WHERE messages.id = ANY(${messageIds}) AND status = 'queued'`);
   return messageIds.map(id => messages.find(message => message.id === id));
+}
+
+// A closed action is no reason: the letter was written while it was open.
+function findCancellationReason({ isSenderSuspended, isActionRemoved }) {
+  if (isSenderSuspended) {
+    return 'Your account was suspended.';
+  }
+  return isActionRemoved ? 'An admin removed this action.' : null;
 }
 
 // Failing the job instead would run it again and send the letter twice.
@@ -67,6 +81,11 @@ export async function sendLetter(context, { messageId, attempts }) {
   const { queuedMessages, acceptances } = getBatchers(context);
   const message = await queuedMessages.load(messageId);
   if (message?.attempts !== attempts) {
+    return;
+  }
+  const cancellationReason = findCancellationReason(message);
+  if (cancellationReason) {
+    await recordCancellation(context, message, cancellationReason);
     return;
   }
   try {

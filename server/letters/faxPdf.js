@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
+import { WASHINGTON_TIME_ZONE } from '@townbell/common/calls.js';
 import { normalizeForPrint } from '@townbell/common/faxText.js';
 import { formatPhoneNumber } from '@townbell/common/officials.js';
 import PDFDocument from 'pdfkit';
@@ -20,7 +21,7 @@ const CHAMBER_NAMES = {
 
 const dateFormat = new Intl.DateTimeFormat('en-US', {
   dateStyle: 'long',
-  timeZone: 'America/New_York',
+  timeZone: WASHINGTON_TIME_ZONE,
 });
 
 function drawLetterhead(document, senderName) {
