@@ -28,7 +28,8 @@ const washingtonHourFormat = new Intl.DateTimeFormat('en-GB', {
 });
 
 function getWashingtonHour(instant) {
-  return Number.parseInt(washingtonHourFormat.format(instant), 10);
+  // Hermes on Android uses ICU's 1–24 pattern for h23, so midnight can read 24.
+  return Number.parseInt(washingtonHourFormat.format(instant), 10) % 24;
 }
 
 function addTime(date, durationMs) {

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { getOfficeClosure } from '@townbell/common/officeHours.js';
 import fc from 'fast-check';
 
@@ -40,6 +41,24 @@ test.each([
 ])('on %s they are closed for %s', (date, holidayName) => {
   expect(getOfficeClosure(new Date(`${date}T17:00Z`))).toMatchObject({
     holidayName,
+  });
+});
+
+describe('when midnight is formatted as hour 24, as by Hermes on Android', () => {
+  beforeEach(() => {
+    const { prototype } = Intl.DateTimeFormat;
+    const getFormat = Object.getOwnPropertyDescriptor(prototype, 'format').get;
+    jest.spyOn(prototype, 'format', 'get').mockImplementation(function () {
+      return instant => getFormat.call(this)(instant).replace(/^00?$/, '24');
+    });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('offices open that same morning', () => {
+    const { opensAt } = getOfficeClosure(new Date('2027-01-08T00:30-05:00'));
+
+    expect(opensAt).toEqual(new Date('2027-01-08T09:00-05:00'));
   });
 });
 
