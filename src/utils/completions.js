@@ -5,6 +5,16 @@ import {
 
 import { METHOD_LABELS } from './labels';
 
+export const OUTCOME_TONES = {
+  done: 'done',
+  voicemail: 'done',
+  no_answer: 'neutral',
+  queued: 'urgent',
+  sent: 'done',
+  failed: 'error',
+  self_reported: 'done',
+};
+
 /** Tells whether a completion was only an attempt: unanswered or undelivered. */
 export function isAttempt({ outcome }) {
   return outcome === 'no_answer' || outcome === 'failed';

@@ -11,16 +11,6 @@ export const METHOD_LABELS = {
   donate: { name: 'Donation', pastTense: 'donated', icon: 'heart-outline' },
 };
 
-export const OUTCOME_LABELS = {
-  done: { name: 'Done', tone: 'done' },
-  voicemail: { name: 'Voicemail', tone: 'done' },
-  no_answer: { name: 'No answer', tone: 'neutral' },
-  queued: { name: 'Queued', tone: 'urgent' },
-  sent: { name: 'Sent', tone: 'done' },
-  failed: { name: 'Failed', tone: 'error' },
-  self_reported: { name: 'Self-reported', tone: 'done' },
-};
-
 export const VISIBILITY_LABELS = {
   public: {
     name: 'Public',

@@ -4,7 +4,7 @@ import { formatOutcome } from '@townbell/common/outcomes.js';
 import { StyleSheet, View } from 'react-native';
 
 import Pill from '../../components/Pill';
-import { isAttempt } from '../../utils/completions';
+import { OUTCOME_TONES } from '../../utils/completions';
 import { formatDate } from '../../utils/dates';
 import { METHOD_LABELS } from '../../utils/labels';
 
@@ -27,16 +27,6 @@ function describeStatus(completion, now) {
     .join(' · ');
 }
 
-function getStatusTone(completion) {
-  if (completion.outcome === 'failed') {
-    return 'error';
-  }
-  if (completion.isWaiting || completion.outcome === 'queued') {
-    return 'urgent';
-  }
-  return isAttempt(completion) ? 'neutral' : 'done';
-}
-
 /** Shows the latest of `completions` for each method. */
 const ContactStatuses = ({ completions, now }) => {
   if (completions.length === 0) {
@@ -54,7 +44,9 @@ const ContactStatuses = ({ completions, now }) => {
       {latestCompletions.map(completion => (
         <Pill
           key={completion.method}
-          tone={getStatusTone(completion)}
+          tone={
+            completion.isWaiting ? 'urgent' : OUTCOME_TONES[completion.outcome]
+          }
           icon={METHOD_LABELS[completion.method].icon}
           style={styles.pill}>
           {describeStatus(completion, now)}

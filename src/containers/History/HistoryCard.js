@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import { useIsOffline } from '../../store/reachability';
-import { OUTCOME_LABELS } from '../../utils/labels';
+import { OUTCOME_TONES } from '../../utils/completions';
 import EntryCard from './EntryCard';
 import EntryVisibility from './EntryVisibility';
 import RetryButton from './RetryButton';
@@ -21,7 +21,7 @@ const HistoryCard = ({ item }) => {
   };
   const status = {
     name: formatOutcome(item),
-    tone: OUTCOME_LABELS[item.outcome].tone,
+    tone: OUTCOME_TONES[item.outcome],
   };
   const openLetter = () =>
     navigation.navigate('SentLetter', { completionId: item.id });
@@ -34,7 +34,7 @@ const HistoryCard = ({ item }) => {
           View letter
         </Button>
       )}
-      {item.outcome === 'failed' && (
+      {item.outcome === 'failed' && item.action && (
         <View style={styles.retry}>
           <RetryButton completionId={item.id} variant="tonal" />
         </View>

@@ -6,8 +6,8 @@ import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useLetter } from '../../store/letters';
+import { OUTCOME_TONES } from '../../utils/completions';
 import { formatDateTime, formatTime } from '../../utils/dates';
-import { OUTCOME_LABELS } from '../../utils/labels';
 import RetryButton from './RetryButton';
 
 const STATUS_ICONS = {
@@ -16,12 +16,12 @@ const STATUS_ICONS = {
   failed: 'alert-circle-outline',
 };
 
-function describeStatus({ status, attempts, error, sentAt, nextAttemptAt }) {
+function describeStatus({ status, error, sentAt, nextAttemptAt }) {
   if (status === 'sent') {
     return `Sent ${formatDateTime(sentAt)}. The mail server accepted it for delivery.`;
   }
   if (status === 'failed') {
-    return `Failed after ${attempts} tries. ${error}`;
+    return `Failed. ${error}`;
   }
   return nextAttemptAt
     ? `Queued. ${error} We'll try again at ${formatTime(nextAttemptAt)}.`
@@ -50,7 +50,7 @@ const SentLetter = ({ route }) => {
       }>
       <ScrollContent>
         <Notice
-          tone={OUTCOME_LABELS[letter.status].tone}
+          tone={OUTCOME_TONES[letter.status]}
           icon={STATUS_ICONS[letter.status]}
           message={describeStatus(letter)}
         />

@@ -1,5 +1,7 @@
 import { isReachable } from '@townbell/common/officials.js';
 
+import { findPreviousCompletion } from '../../utils/completions';
+
 const MISSING_CONTACT_REASONS = {
   email: 'No email address',
   fax: 'No fax number',
@@ -7,13 +9,11 @@ const MISSING_CONTACT_REASONS = {
 
 /** Returns why `official` cannot be sent this letter, or null. */
 export function findUnavailableReason(action, method, official) {
-  const isAlreadyDone = action.myCompletions.some(
-    completion =>
-      completion.method === method &&
-      completion.officialId === official.id &&
-      completion.outcome !== 'failed',
-  );
-  if (isAlreadyDone) {
+  const previousCompletion = findPreviousCompletion(action.myCompletions, {
+    method,
+    officialId: official.id,
+  });
+  if (previousCompletion) {
     return 'Already done';
   }
   return isReachable(official, method) ? null : MISSING_CONTACT_REASONS[method];
