@@ -12,6 +12,8 @@ export const FEED_QUERY_KEYS = {
   community: ['activities', 'community'],
 };
 
+export const MOST_ACTIVE_QUERY_KEY = ['most-active'];
+
 /** This session's feed controllers, by feed. */
 export const feedControllersAtom = atom({});
 
@@ -65,8 +67,9 @@ export function startFeedSync(runtime) {
   return [
     ...stopFunctions,
     reloadOnConfirmation(runtime),
-    realtime.on(SERVER_EVENTS.actionChanged, () =>
-      reloadFeed(queryClient, 'for-you'),
-    ),
+    realtime.on(SERVER_EVENTS.actionChanged, () => {
+      reloadFeed(queryClient, 'for-you');
+      queryClient.invalidateQueries({ queryKey: MOST_ACTIVE_QUERY_KEY });
+    }),
   ];
 }

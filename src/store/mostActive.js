@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { fetchMostActive } from '../api/feeds';
 import { CACHED } from './cache';
+import { MOST_ACTIVE_QUERY_KEY } from './feedSync';
 
 function selectActions({ items }) {
   return items.map(({ actionId, ...action }) => ({ id: actionId, ...action }));
@@ -17,7 +18,7 @@ function selectActions({ items }) {
 export function useMostActive({ hasActivity }) {
   const query = useQuery({
     ...CACHED,
-    queryKey: ['most-active'],
+    queryKey: MOST_ACTIVE_QUERY_KEY,
     queryFn: fetchMostActive,
     select: selectActions,
     refetchInterval: useIsFocused() ? MINUTE_MS : false,

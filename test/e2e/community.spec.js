@@ -115,6 +115,36 @@ test('once scrolled, nothing moves and new rows wait behind a pill', async ({
   await expect(findButton(page, /new$/)).toBeHidden();
 });
 
+test('after a burst that frames truncate, scrolling reaches every row', async ({
+  server,
+  action,
+  openCommunity,
+}) => {
+  const names = Array.from({ length: 60 }, (_, index) => `Signer ${index}`);
+  const signers = await Promise.all(
+    names.map(displayName => createUser(server, { displayName })),
+  );
+  const page = await openCommunity();
+  const seenNames = new Set();
+
+  await Promise.all(signers.map(signer => postCompletion(signer, action)));
+  await expect(findText(page, '+60 this hour')).toBeVisible();
+  await createCompletion(
+    server,
+    await createUser(server, { displayName: 'Maya Torres' }),
+    action,
+  );
+  await expect(findRow(page, 'Maya Torres')).toBeVisible();
+  await page.mouse.move(200, 500);
+
+  await expect(async () => {
+    const visibleNames = await page.getByText(/^Signer \d+$/).allTextContents();
+    visibleNames.forEach(name => seenNames.add(name));
+    await page.mouse.wheel(0, 200);
+    expect(seenNames).toEqual(new Set(names));
+  }).toPass({ intervals: [150] });
+});
+
 test('a narrowed row leaves the screen and the cache', async ({
   signPetition,
   openCommunity,

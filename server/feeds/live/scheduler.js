@@ -2,8 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { isConnectionError } from '../../platform/database.js';
 
-// Four frames a second, with a margin for uneven delivery times.
-const TURN_INTERVAL_MS = 270;
+const TURN_INTERVAL_MS = 250;
+const MAX_TURNS_PER_WINDOW = 4;
+// One second, with a margin for uneven delivery times.
+const RATE_WINDOW_MS = 1050;
 
 /**
  * Streams with queued changes take turns, and a turn sends each socket at most
@@ -17,6 +19,7 @@ const TURN_INTERVAL_MS = 270;
 export function createFrameScheduler(context) {
   const { io, logger } = context;
   const queuesByStream = new Map();
+  const recentEndTimes = Array(MAX_TURNS_PER_WINDOW).fill(-Infinity);
   let runningLoop = null;
   let isStopped = false;
 
@@ -26,11 +29,20 @@ export function createFrameScheduler(context) {
     const allFrames = await stream.buildFrames(context, changes, deferChange);
     // Socket.IO treats an empty room list as every socket.
     const frames = allFrames.filter(frame => frame.socketIds.length > 0);
-    const emitTime = performance.now();
+    const startTime = performance.now();
+    if (frames.length === 0) {
+      return startTime;
+    }
     for (const { socketIds, payload } of frames) {
       io.local.to(socketIds).emit(stream.eventName, payload);
     }
-    return frames.length > 0 ? emitTime + TURN_INTERVAL_MS : emitTime;
+    recentEndTimes.shift();
+    recentEndTimes.push(performance.now());
+    // Writing to thousands of sockets takes time, so the window counts from the last write.
+    return Math.max(
+      startTime + TURN_INTERVAL_MS,
+      recentEndTimes[0] + RATE_WINDOW_MS,
+    );
   }
 
   // A Map iterates in insertion order, so the first stream has waited longest.

@@ -1,8 +1,12 @@
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
+import { removalStream } from '../../../server/feeds/live/removalStream.js';
 import { sendSubscriptions } from '../../support/feedClient.js';
 import { createEvent, sendRsvp } from '../../support/fixtures/events.js';
-import { createBlock } from '../../support/fixtures/friendships.js';
+import {
+  createBlock,
+  createFriendship,
+} from '../../support/fixtures/friendships.js';
 import { createUser } from '../../support/fixtures/users.js';
 import { setUpTestServer } from '../../support/testServer.js';
 import {
@@ -18,7 +22,7 @@ const NO_FRAMES = { activities: [], removals: [] };
 const server = setUpTestServer();
 const scenario = setUpFeedScenario(server);
 
-describe('no frame reaches', () => {
+describe('no row or removal reaches', () => {
   test('a stranger for a friends-only row, even when it is narrowed', async () => {
     const viewer = await scenario.openViewer(scenario.stranger);
 
@@ -78,6 +82,24 @@ describe('no frame reaches', () => {
     await sendRsvp(scenario.author, event, 'cancelled');
 
     expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a new friend for a row that was narrowed just before', async () => {
+    const { author, stranger } = scenario;
+    const completion = await scenario.signPetition('friends');
+    await changeVisibility(author, completion, 'private');
+    const viewer = await scenario.openViewer(stranger);
+    await scenario.takeFrames(viewer);
+    await createFriendship(server, author, stranger);
+
+    const frames = await removalStream.buildFrames(server.context, [
+      { completionId: completion.id, previousVisibility: 'friends' },
+      { userIds: [author.id, stranger.id] },
+    ]);
+
+    expect(frames.map(frame => frame.payload)).toEqual([
+      { items: [], staleFeeds: ['community', 'friends'] },
+    ]);
   });
 
   test('a stranger who has left Community for a new public row', async () => {
