@@ -8,6 +8,6 @@ export function createToken({ email, code }) {
   return api.post('/v1/auth/token', { email, code });
 }
 
-export function revokeToken() {
-  return api.delete('/v1/auth/token');
+export function revokeToken(token) {
+  return api.delete('/v1/auth/token', { token });
 }

@@ -39,9 +39,8 @@ export function configureApi({ httpClient, getToken, onError }) {
   configuration = { httpClient, getToken, onError };
 }
 
-async function sendRequest(request) {
-  const { httpClient, getToken, onError } = configuration;
-  const token = getToken();
+async function sendRequest(request, token = configuration.getToken()) {
+  const { httpClient, onError } = configuration;
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   try {
     const response = await httpClient.request({ ...request, headers });
@@ -59,7 +58,8 @@ export const api = {
   post: (url, data) => sendRequest({ method: 'post', url, data }),
   put: (url, data) => sendRequest({ method: 'put', url, data }),
   patch: (url, data) => sendRequest({ method: 'patch', url, data }),
-  delete: url => sendRequest({ method: 'delete', url }),
+  delete: (url, { token } = {}) =>
+    sendRequest({ method: 'delete', url }, token),
 };
 
 /** A `catch` handler for background requests that the next resync repeats. */

@@ -10,6 +10,7 @@ import { requestServerCheck } from './reachability';
 import { expireSession, tokenAtom } from './session';
 import { SESSION_TASKS } from './sessionTasks';
 import { storageAtom } from './storage';
+import { startTokenRevoker } from './tokenRevocation';
 
 function createQueryClient() {
   // Requests fail at once when offline, and the resync path repeats the queries.
@@ -64,6 +65,7 @@ const APP_TASKS = [
   startLaunchPressListener,
   startPermissionTracking,
   startSessionSupervisor,
+  startTokenRevoker,
 ];
 
 /**

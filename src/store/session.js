@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { atom, useAtomValue, useStore } from 'jotai';
 
-import { createToken, requestSignInCode, revokeToken } from '../api/auth';
+import { createToken, requestSignInCode } from '../api/auth';
 import { deleteMe, patchMe } from '../api/me';
 import {
   createDeviceAtom,
   createStoredAtom,
   removeStoredValues,
 } from './storage';
+import { queueTokenRevocation } from './tokenRevocation';
 
 /** `{ token, user }`, or null when signed out. */
 const sessionAtom = createDeviceAtom('session', null);
@@ -57,9 +58,7 @@ function eraseSession(store, userId) {
 }
 
 export function signOut(store) {
-  // Sign-out must work offline. A token that was not revoked is erased here
-  // and expires on the server.
-  revokeToken().catch(() => {});
+  queueTokenRevocation(store, store.get(tokenAtom));
   eraseSession(store, store.get(userIdAtom));
 }
 

@@ -87,6 +87,11 @@ function createHandlers({ codesByEmail, usersByEmail, usersByToken }) {
       usersByToken.set(token, user);
       return { token, user };
     },
+    'DELETE /v1/auth/token': ({ token }) => {
+      if (!usersByToken.delete(token)) {
+        throw createRefusal(401, 'unauthenticated');
+      }
+    },
     'GET /v1/me': ({ user }) => user,
     'PATCH /v1/me': ({ user, body }) =>
       Object.assign(
@@ -128,10 +133,15 @@ export function createMemoryApi() {
     headers,
   }) => {
     const route = `${method.toUpperCase()} ${url}`;
-    const user = state.usersByToken.get(
-      headers.Authorization?.replace('Bearer ', ''),
-    );
-    const request = { route, params, body: data && JSON.parse(data), user };
+    const token = headers.Authorization?.replace('Bearer ', '');
+    const user = state.usersByToken.get(token);
+    const request = {
+      route,
+      params,
+      body: data && JSON.parse(data),
+      token,
+      user,
+    };
     api.requests.push(request);
     if (api.isRefusing) {
       throw createRefusal(503, 'unavailable');
