@@ -2,14 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AVATAR_COLORS, FONTS } from '../theme';
-
-function getInitials(name) {
-  const words = name.split(/\s+/).slice(0, 2);
-  return words
-    .map(word => [...word][0])
-    .join('')
-    .toUpperCase();
-}
+import { getInitials } from '../utils/initials';
 
 function pickFill(name) {
   const codePointSum = [...name].reduce(
