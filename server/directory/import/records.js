@@ -18,15 +18,20 @@ function cleanCell(text) {
     .replace(/^'(?=[\d+@])/, '');
 }
 
+// csv-parse's `info.lines` counts a CRLF inside quotes as two lines.
+function countLines(values) {
+  return values.join().split(/\r\n|\n|\r/).length;
+}
+
 function splitRecords(path, bytes, delimiter) {
   let nextLine = 1;
   try {
     return parse(bytes, {
       ...CSV_OPTIONS,
       delimiter,
-      on_record({ record, info }) {
+      on_record({ record }) {
         const line = nextLine;
-        nextLine = info.lines + 1;
+        nextLine += countLines(record);
         return { line, values: record };
       },
     });

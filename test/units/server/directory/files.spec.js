@@ -137,6 +137,22 @@ test.each([
   expect(() => parseFile(text)).toThrow(`input.csv, ${message}`);
 });
 
+test.each(['\n', '\r\n'])(
+  '%j inside a quoted cell counts as one line',
+  lineEnding => {
+    const lines = [
+      'zip,state,district,note',
+      '10001,NY,12,"two',
+      'lines"',
+      '',
+      '10002,XX,10,',
+    ];
+    expect(() => parseFile(lines.join(lineEnding))).toThrow(
+      'line 5: invalid state',
+    );
+  },
+);
+
 test.each([
   ['no known header', ''],
   ['the header lacks state', 'zip,district\n10001,12'],
