@@ -12,7 +12,7 @@ const USAGE = `Usage: npm run admin -- COMMAND
   grant-admin EMAIL     Make EMAIL an admin
   import FILE…          Load members, district offices and a ZIP table
     --dry-run           Report the changes without making them
-    --as-of YYYY-MM-DD  The date that the files describe (default: today)
+    --as-of YYYY-MM-DD  The date that the files describe
     --yes               Accept a file that drops most of the directory
   check                 Test the database, SMTP, fax, directory and job queue`;
 

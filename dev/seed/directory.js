@@ -96,10 +96,9 @@ export async function seedDirectory({ transaction, random, now }) {
     ),
   );
   await insertRows(transaction, 'district_zips', DISTRICT_ZIPS);
-  await saveSourceDates(
-    transaction,
-    ['members', 'offices', 'zips'],
-    getWashingtonDate(now),
-  );
+  await saveSourceDates(transaction, ['members', 'offices', 'zips'], {
+    asOf: getWashingtonDate(now),
+    now,
+  });
   return { officials, officialByKey };
 }

@@ -53,7 +53,10 @@ async function checkDirectory(context) {
     return fail(`${size} Import the members file and a ZIP table.`);
   }
   const message = `${size} ${formatDirectoryAge(status)}`;
-  return status.isStale ? fail(message) : pass(message);
+  if (status.isStale) {
+    return fail(message);
+  }
+  return status.asOf === null ? warn(message) : pass(message);
 }
 
 async function checkAdmins({ database }) {

@@ -31,15 +31,15 @@ function formatDifferences({ noun, removalVerb }, { added, changed, removed }) {
 }
 
 export function formatDirectoryAge({ asOf, isStale, congressStartDate }) {
-  if (asOf === null) {
-    return 'The directory has no date.';
+  if (isStale) {
+    return `The directory describes ${asOf ?? 'an unknown date'}, before the current Congress began on ${congressStartDate}. Import the current files.`;
   }
-  return isStale
-    ? `The directory describes ${asOf}, before the current Congress began on ${congressStartDate}. Import the current files.`
+  return asOf === null
+    ? 'The directory has no date, so it may describe an earlier Congress. Import its files again with --as-of YYYY-MM-DD.'
     : `The directory describes ${asOf}.`;
 }
 
-export function formatImportReport(report, { asOf, isDryRun }) {
+export function formatImportReport(report, { isDryRun }) {
   const { differences, users, retargetedActionCount, status, warnings } =
     report;
   const lines = IMPORT_STEPS.filter(step => differences[step.kind]).flatMap(
@@ -57,11 +57,6 @@ export function formatImportReport(report, { asOf, isDryRun }) {
   }
   lines.push(...warnings.map(warning => `Warning: ${warning}`));
   lines.push(formatDirectoryAge(status));
-  if (!asOf) {
-    lines.push(
-      'If the files describe another date, run this again with --as-of YYYY-MM-DD.',
-    );
-  }
   if (isDryRun) {
     lines.push('Dry run: nothing was changed.');
   }

@@ -2,8 +2,9 @@ import { getWashingtonDate } from '@townbell/common/calls.js';
 
 import { sql } from '../platform/database.js';
 
-/** The directory is as old as its oldest file; null before the first import. */
-export const DIRECTORY_DATE = sql`(SELECT min(as_of) FROM directory_sources)`;
+/** The directory is as old as its oldest file; null unless every file has a date. */
+export const DIRECTORY_DATE = sql`
+  (SELECT min(as_of) FROM directory_sources HAVING every(as_of IS NOT NULL))`;
 
 /** A Congress begins on January 3 of each odd year. Dates are YYYY-MM-DD. */
 export function getCongressStartDate(date) {
@@ -14,22 +15,24 @@ export function getCongressStartDate(date) {
 }
 
 export async function getDirectoryStatus({ database, clock }) {
+  const congressStartDate = getCongressStartDate(
+    getWashingtonDate(clock.now()),
+  );
+  // A file without a date is at least as old as its import.
   const status = await database.queryOne(sql`
     SELECT ${DIRECTORY_DATE} AS as_of,
+      EXISTS (
+        SELECT FROM directory_sources WHERE coalesce(as_of, imported_on) < ${congressStartDate}
+      ) AS is_stale,
       (SELECT count(*) FROM officials WHERE active) AS official_count,
       (SELECT count(*) FROM (SELECT DISTINCT zip FROM district_zips) AS zips) AS zip_count`);
-  const startDate = getCongressStartDate(getWashingtonDate(clock.now()));
-  return {
-    ...status,
-    congressStartDate: startDate,
-    isStale: status.asOf !== null && status.asOf < startDate,
-  };
+  return { ...status, congressStartDate };
 }
 
-/** Records that the imported files of `kinds` describe the date `asOf`. */
-export async function saveSourceDates(transaction, kinds, asOf) {
+/** Records an import of the files of `kinds`. `asOf` is null when their date is unknown. */
+export async function saveSourceDates(transaction, kinds, { asOf, now }) {
   await transaction.query(sql`
-    INSERT INTO directory_sources (kind, as_of)
-    SELECT unnest(${kinds}::text[]), ${asOf}
-    ON CONFLICT (kind) DO UPDATE SET as_of = excluded.as_of`);
+    INSERT INTO directory_sources (kind, as_of, imported_on)
+    SELECT unnest(${kinds}::text[]), ${asOf}, ${getWashingtonDate(now)}
+    ON CONFLICT (kind) DO UPDATE SET as_of = excluded.as_of, imported_on = excluded.imported_on`);
 }

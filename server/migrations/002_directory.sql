@@ -52,8 +52,10 @@ CREATE TABLE district_zips (
   PRIMARY KEY (zip, state, district)
 );
 
--- The date that the last imported file of each kind describes.
+-- The last imported file of each kind.
 CREATE TABLE directory_sources (
   kind text PRIMARY KEY CHECK (kind IN ('members', 'offices', 'zips')),
-  as_of date NOT NULL
+  -- The date that the file describes; null unless the operator stated it.
+  as_of date,
+  imported_on date NOT NULL
 );

@@ -1,4 +1,3 @@
-import { getWashingtonDate } from '@townbell/common/calls.js';
 import { formatCount } from '@townbell/common/text.js';
 
 import { hasDifferences } from '../directory/import/differences.js';
@@ -56,13 +55,10 @@ async function applyFiles(transaction, files, { asOf, now }) {
     zips && hasDifferences(zips) ? await rematchDistricts(transaction) : null;
 
   // Importing the same files again does not make them newer.
-  if (asOf || Object.values(differences).some(hasDifferences)) {
-    await saveSourceDates(
-      transaction,
-      Object.keys(files),
-      asOf ?? getWashingtonDate(now),
-    );
-  }
+  const updatedKinds = Object.keys(files).filter(
+    kind => asOf || hasDifferences(differences[kind]),
+  );
+  await saveSourceDates(transaction, updatedKinds, { asOf, now });
   return { differences, retargetedActionCount, users };
 }
 
@@ -70,7 +66,7 @@ async function applyFiles(transaction, files, { asOf, now }) {
 export function importDirectory(
   { database, clock },
   files,
-  { asOf, isDryRun = false, isConfirmed = false } = {},
+  { asOf = null, isDryRun = false, isConfirmed = false } = {},
 ) {
   return database.runTransaction(async transaction => {
     await lockDirectory(transaction);

@@ -6,13 +6,16 @@ import SecondaryText from '../../components/SecondaryText';
 import { SCREEN_MARGIN } from '../../theme';
 import { formatDirectoryDate } from './formatDirectoryDate';
 
-function getWarning({ asOf, isStale, congressStartDate }) {
+function getWarning({ asOf, isStale, congressStartDate, officialCount }) {
   const advice = 'Ask whoever runs the server to import the current files.';
-  if (asOf === null) {
-    return `No directory has been imported. ${advice}`;
+  if (officialCount === 0) {
+    return `No officials have been imported. ${advice}`;
   }
-  return isStale
-    ? `This directory is out of date: a new Congress began on ${formatDirectoryDate(congressStartDate)}. ${advice}`
+  if (isStale) {
+    return `This directory is out of date: a new Congress began on ${formatDirectoryDate(congressStartDate)}. ${advice}`;
+  }
+  return asOf === null
+    ? 'This directory has no date, so it may list an earlier Congress. Ask whoever runs the server to import the files with their date.'
     : null;
 }
 

@@ -98,6 +98,12 @@ describe('check', () => {
     expect(stdout).toMatch(/FAIL Directory .* before the current Congress/);
   });
 
+  test('warns of a directory without a date', async () => {
+    await runAdmin(IMPORT_ARGS);
+    const { stdout } = await runAdmin(['check']);
+    expect(stdout).toMatch(/warn Directory .* has no date/);
+  });
+
   test('fails when the SMTP handshake does', async () => {
     const SMTP_URL = mailbox.url.replace('smtp:', 'smtps:');
     const { stdout } = await runAdmin(['check'], { SMTP_URL });

@@ -109,9 +109,30 @@ test('deactivates most officials once confirmed', async () => {
 
 test('the directory is as old as its oldest file', async () => {
   await importTexts(server, [MEMBERS], { asOf: '2020-06-15' });
-  await importTexts(server, [`${ZIPS}94541,CA,14,1`]);
+  await importTexts(server, [`${ZIPS}94541,CA,14,1`, OFFICES], {
+    asOf: '2024-11-12',
+  });
   const { body } = await admin.get('/v1/admin/directory').expect(200);
   expect(body).toMatchObject({ asOf: '2020-06-15', isStale: true });
+});
+
+test('files imported without a date are not dated today', async () => {
+  const { body } = await admin.get('/v1/me/officials').expect(200);
+  expect(body.asOf).toBeNull();
+});
+
+test('an undated directory is stale once a Congress begins after its import', async () => {
+  await server.database.query(
+    sql`UPDATE directory_sources SET imported_on = '2020-06-15'`,
+  );
+  const { body } = await admin.get('/v1/admin/directory').expect(200);
+  expect(body.isStale).toBe(true);
+});
+
+test('an unchanged file keeps its date when imported beside a changed one', async () => {
+  await importTexts(server, [ZIPS], { asOf: '2020-06-15' });
+  const { status } = await importTexts(server, [MEMBERS + OHIO_MEMBER, ZIPS]);
+  expect(status.isStale).toBe(true);
 });
 
 test('a column that the file lacks keeps its stored values', async () => {
