@@ -1,5 +1,6 @@
 import { createServer as createViteServer } from 'vite';
 
+import { withContext } from '../server/commands/commandContext.js';
 import { createSmtpMessageSender } from '../server/letters/smtpMessageSender.js';
 import { systemClock } from '../server/platform/clock.js';
 import {
@@ -13,6 +14,7 @@ import { createSocketPushGateway } from '../server/push/socketPushGateway.js';
 import { startServer } from '../server/server.js';
 import { DEV_DATABASE_NAME, ensureDatabase } from './databases.js';
 import { seedDatabase } from './seed/index.js';
+import { refreshSeed } from './seed/refresh.js';
 import { buildLocalEnvironment } from './settings.js';
 import { startMailbox } from './standIns/mailbox.js';
 import { createApiProxy, createViteConfig } from './viteConfig.js';
@@ -27,8 +29,10 @@ const consoleLogger = {
   error: ({ error }, message) => console.error(message, error ?? ''),
 };
 
-async function seedIfEmpty(context) {
-  if (!(await context.database.queryOne(sql`SELECT FROM users LIMIT 1`))) {
+async function prepareSeed(context) {
+  if (await context.database.queryOne(sql`SELECT FROM users LIMIT 1`)) {
+    await refreshSeed(context);
+  } else {
     console.log(`Seeding ${DEV_DATABASE_NAME}…`);
     await seedDatabase(context);
   }
@@ -52,6 +56,8 @@ async function startPreview(apiUrl, mailbox) {
 await runCommand(async () => {
   const databaseUrl = await ensureDatabase(DEV_DATABASE_NAME);
   await applyMigrations(databaseUrl);
+  // Before the server starts, which would close the actions that are past their deadlines.
+  await withContext(databaseUrl, prepareSeed);
 
   const mailbox = await startMailbox({
     onMessage: () => resetTestLoginLimits(server.context.database),
@@ -68,7 +74,6 @@ await runCommand(async () => {
     messageSender,
     createPushGateway: createSocketPushGateway,
   });
-  await seedIfEmpty(server.context);
   const preview = await startPreview(server.url, mailbox);
 
   console.log(`

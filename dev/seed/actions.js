@@ -9,6 +9,8 @@ import { CONTACT_ACTIONS } from './content/contactActions.js';
 import { SUPPORT_ACTIONS } from './content/supportActions.js';
 import { insertRows } from './insertRows.js';
 
+export const ACTION_DEFINITIONS = { ...CONTACT_ACTIONS, ...SUPPORT_ACTIONS };
+
 /**
  * Besides an action's columns, a definition has:
  * - publisherKey, targetOfficialKeys: keys of PUBLISHERS and HOME_OFFICIALS
@@ -71,9 +73,8 @@ async function seedAction(seedContext, seeded, definition) {
 
 /** Seeds the actions with their completions, and returns them by key. */
 export async function seedActions(seedContext, seeded) {
-  const definitions = { ...CONTACT_ACTIONS, ...SUPPORT_ACTIONS };
   const actionByKey = {};
-  for (const [key, definition] of Object.entries(definitions)) {
+  for (const [key, definition] of Object.entries(ACTION_DEFINITIONS)) {
     actionByKey[key] = await seedAction(seedContext, seeded, definition);
   }
   return actionByKey;

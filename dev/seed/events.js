@@ -15,9 +15,10 @@ const TIME_ZONE = 'America/New_York';
 const EVENT_DURATION_MINUTES = 60;
 const EVENT_AGE_MS = 4 * DAY_MS;
 
-function getStartTime(now, { dayOffset, startHour }) {
+export function getEventTimes(now, { dayOffset, startHour }) {
   const today = startOfDay(now, { in: tz(TIME_ZONE) });
-  return new Date(setHours(addDays(today, dayOffset), startHour));
+  const startsAt = new Date(setHours(addDays(today, dayOffset), startHour));
+  return { startsAt, endsAt: addMinutes(startsAt, EVENT_DURATION_MINUTES) };
 }
 
 /** Spreads the RSVPs evenly over the event's age, in the order of `attendees`. */
@@ -44,13 +45,11 @@ function buildEventWithRsvps(
 ) {
   const { publisherKey, dayOffset, startHour, rsvpCount, ...content } =
     definition;
-  const startsAt = getStartTime(now, { dayOffset, startHour });
   const goingCount = Math.min(rsvpCount, content.capacity ?? Infinity);
   const event = {
     id: randomUUID(),
     publisherId: publisherIdByKey[publisherKey],
-    startsAt,
-    endsAt: addMinutes(startsAt, EVENT_DURATION_MINUTES),
+    ...getEventTimes(now, { dayOffset, startHour }),
     timeZone: TIME_ZONE,
     online: false,
     goingCount,

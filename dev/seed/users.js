@@ -11,6 +11,9 @@ import { insertRows } from './insertRows.js';
 const GENERATED_USER_COUNT = 300;
 const CITIZEN_FRIEND_COUNT = 8;
 
+/** A LIKE pattern for the addresses that generateUser assigns. */
+export const GENERATED_EMAIL_PATTERN = 'person%@townbell.test';
+
 /** Accounts and publishers are older than all seeded activity. */
 export const ACCOUNT_AGE_DAYS = 60;
 
