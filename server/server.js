@@ -1,22 +1,23 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
-import { HOUR_MS } from '@townbell/common/constants.js';
+import { HOUR_MS, SECOND_MS } from '@townbell/common/constants.js';
 import { Router } from 'express';
 
 import { installAuthentication } from './accounts/authentication.js';
 import { FEATURES } from './features.js';
 import { createAnnouncer } from './platform/announcements.js';
 import { createDatabase } from './platform/database.js';
-import { OperatorError } from './platform/errors.js';
 import { createHttpApp } from './platform/http.js';
+import { createHttpServer, listenOnPort } from './platform/httpServer.js';
 import { startInterval } from './platform/intervals.js';
 import { createMailTransport } from './platform/mail.js';
-import { createSocketServer } from './platform/sockets.js';
+import { deleteExpiredRateLimits } from './platform/rateLimits.js';
+import { attachSocketServer, createSocketServer } from './platform/sockets.js';
 import { startWorkers } from './platform/workers.js';
 
 const CLEANUP_INTERVAL_MS = HOUR_MS / 4;
-const CODE_MAIL_CONNECTION_COUNT = 5;
+// The timeout is below the app's, so that the user sees the cause of a failure.
+const CODE_MAIL_OPTIONS = { maxConnections: 5, replyTimeoutMs: 10 * SECOND_MS };
+const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
+const SHUTDOWN_GRACE_PERIOD_MS = 5 * SECOND_MS;
 
 function createRouter(context) {
   const router = Router();
@@ -28,18 +29,8 @@ function createRouter(context) {
   return router;
 }
 
-async function listenOnPort(httpServer, { host, port }) {
-  try {
-    await once(httpServer.listen(port, host), 'listening');
-  } catch (error) {
-    throw new OperatorError(
-      `Cannot listen on ${host}:${port} (${error.code}). Set HOST or PORT.`,
-    );
-  }
-  return `http://${host}:${httpServer.address().port}`;
-}
-
 export async function deleteExpiredRows(context) {
+  await deleteExpiredRateLimits(context);
   for (const feature of FEATURES) {
     await feature.deleteExpiredRows?.(context);
   }
@@ -56,14 +47,19 @@ export async function startServer({
   messageSender,
   createPushGateway,
 }) {
-  const { databaseUrl } = settings;
-  const database = createDatabase({ databaseUrl, logger });
-  const { io, closeAdapter } = createSocketServer({ databaseUrl, logger });
+  const database = createDatabase({
+    databaseUrl: settings.databaseUrl,
+    logger,
+    timeoutMs: STATEMENT_TIMEOUT_MS,
+  });
+  const { io, closeAdapter } = await createSocketServer({
+    settings,
+    database,
+    logger,
+  });
   const announcer = createAnnouncer({ io, logger });
   // Separate from the letters' transport, so a code never waits behind them.
-  const codeMailer = createMailTransport(settings.smtpUrl, {
-    maxConnections: CODE_MAIL_CONNECTION_COUNT,
-  });
+  const codeMailer = createMailTransport(settings.smtpUrl, CODE_MAIL_OPTIONS);
   const context = {
     settings,
     logger,
@@ -73,13 +69,16 @@ export async function startServer({
     announcer,
     codeMailer,
     messageSender,
+    isStopping: false,
   };
   context.pushGateway = createPushGateway(context);
 
   const router = createRouter(context);
   const stopFunctions = FEATURES.map(feature => feature.start?.(context));
-  const httpServer = createServer(createHttpApp(context, router));
-  io.attach(httpServer);
+  const { httpServer, disableKeepAlive, destroyConnections } = createHttpServer(
+    createHttpApp(context, router),
+  );
+  attachSocketServer(io, httpServer);
   const url = await listenOnPort(httpServer, settings);
 
   const stopWorkers = startWorkers(
@@ -91,14 +90,30 @@ export async function startServer({
     () => deleteExpiredRows(context),
   );
 
+  function abortWorkInProgress() {
+    messageSender.close?.({ force: true });
+    codeMailer.close({ force: true });
+    destroyConnections();
+  }
+
   async function stop() {
-    await Promise.all([stopWorkers(), stopCleanup()]);
-    announcer.flush();
-    // Also closes httpServer, once the requests in progress are answered.
-    await io.close();
+    context.isStopping = true;
+    const abortTimer = setTimeout(
+      abortWorkInProgress,
+      SHUTDOWN_GRACE_PERIOD_MS,
+    );
+    disableKeepAlive();
+    // Sends in progress finish, and those still waiting return to the job queue.
+    messageSender.close?.();
+    // io.close also closes httpServer, once the requests in progress are answered.
+    await Promise.all([io.close(), stopWorkers(), stopCleanup()]);
+    clearTimeout(abortTimer);
+
     await Promise.all(stopFunctions.map(stopFeature => stopFeature?.()));
+    announcer.flush();
     codeMailer.close();
-    await Promise.all([closeAdapter(), database.close()]);
+    await closeAdapter();
+    await database.close();
   }
 
   return { url, context, router, stop };

@@ -1,13 +1,21 @@
 import { MINUTE_MS } from '@townbell/common/constants.js';
 
+import { getClientKey } from '../platform/clientAddress.js';
 import { ApiError } from '../platform/errors.js';
 import { convertToApiError } from '../platform/http.js';
 import { createBatchedRateLimiter } from '../platform/rateLimits.js';
-import { getUserRoom } from '../platform/sockets.js';
-import { createSessionFinder, getSessionRoom } from './sessions.js';
+import { createSessionFinder } from './sessions.js';
 
 const REQUEST_RATE_LIMIT = {
   name: 'requests',
+  limit: 600,
+  windowMs: MINUTE_MS,
+  batchSize: 50,
+};
+// Only failures count and only failures are refused, so that one client cannot
+// lock out the signed-in users who share its address.
+const FAILURES_PER_CLIENT = {
+  name: 'failures-per-client',
   limit: 600,
   windowMs: MINUTE_MS,
   batchSize: 50,
@@ -30,13 +38,18 @@ function requireAdmin(request, response, next) {
  * `request.sessionId`, `socket.data.userId` and `socket.data.sessionId`.
  */
 export function installAuthentication(router, context) {
-  const { database, io, logger } = context;
+  const { database, io, logger, settings } = context;
   const findSession = createSessionFinder(context);
   const rateLimiter = createBatchedRateLimiter(database, REQUEST_RATE_LIMIT);
+  const failureLimiter = createBatchedRateLimiter(
+    database,
+    FAILURES_PER_CLIENT,
+  );
 
-  async function authenticateToken(token) {
+  async function authenticateToken(token, request) {
     const session = typeof token === 'string' ? await findSession(token) : null;
     if (!session) {
+      await failureLimiter.consume(getClientKey(request, settings));
       throw new ApiError('unauthenticated');
     }
     await rateLimiter.consume(session.user.id);
@@ -46,6 +59,7 @@ export function installAuthentication(router, context) {
   router.use(async (request, response, next) => {
     const session = await authenticateToken(
       parseBearerToken(request.headers.authorization),
+      request,
     );
     request.user = session.user;
     request.sessionId = session.sessionId;
@@ -58,6 +72,7 @@ export function installAuthentication(router, context) {
     try {
       const { sessionId, user } = await authenticateToken(
         auth.token ?? parseBearerToken(headers.authorization),
+        socket.request,
       );
       socket.data = { sessionId, userId: user.id };
       next();
@@ -67,11 +82,5 @@ export function installAuthentication(router, context) {
         Object.assign(new Error(apiError.message), { data: apiError.toJSON() }),
       );
     }
-  });
-  io.on('connection', socket => {
-    socket.join([
-      getUserRoom(socket.data.userId),
-      getSessionRoom(socket.data.sessionId),
-    ]);
   });
 }

@@ -6,6 +6,7 @@ import {
 import { profileChangesSchema } from '@townbell/common/schemas/profile.js';
 
 import { getDelegation } from '../directory/delegations.js';
+import { getClientKey } from '../platform/clientAddress.js';
 import { createRateLimiter } from '../platform/rateLimits.js';
 import { parseInput } from '../platform/validation.js';
 import { hashText } from './hashing.js';
@@ -46,15 +47,21 @@ export function registerSignInRoutes(router, context) {
 
   router.post('/v1/auth/code', async (request, response) => {
     const { email } = parseInput(codeRequestSchema, request.body);
-    await clientCodeLimiter.consume(hashText(request.ip));
+    await clientCodeLimiter.consume(getClientKey(request, context.settings));
     await addressCodeLimiter.consume(hashText(email));
-    await sendSignInCode(context, email);
+    try {
+      await sendSignInCode(context, email);
+    } catch (error) {
+      // Otherwise retries during a mail outage lock the address out for an hour.
+      await addressCodeLimiter.refund(hashText(email));
+      throw error;
+    }
     response.status(204).end();
   });
 
   router.post('/v1/auth/token', async (request, response) => {
     const credentials = parseInput(tokenRequestSchema, request.body);
-    await clientAttemptLimiter.consume(hashText(request.ip));
+    await clientAttemptLimiter.consume(getClientKey(request, context.settings));
     response.json(await redeemSignInCode(context, credentials));
   });
 }

@@ -13,6 +13,7 @@ import { createSession } from './sessions.js';
 import { upsertUser } from './users.js';
 
 const MAX_CODE_ATTEMPTS = 5;
+const MAX_PENDING_MAIL_COUNT = 500;
 
 function generateCode() {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
@@ -26,6 +27,9 @@ function hashCode(email, code) {
 }
 
 async function mailCode({ codeMailer, settings, logger }, email, code) {
+  if (codeMailer.transporter.pendingCount() >= MAX_PENDING_MAIL_COUNT) {
+    throw new ApiError('unavailable');
+  }
   try {
     await codeMailer.sendMail({
       from: { name: 'Townbell', address: settings.mailFrom },
@@ -47,6 +51,8 @@ async function mailCode({ codeMailer, settings, logger }, email, code) {
 /** Emails a new code, which replaces any earlier one for `email`. */
 export async function sendSignInCode(context, email) {
   const code = generateCode();
+  // Mailed first: a failure must leave the earlier code and its attempt count.
+  await mailCode(context, email, code);
   const expiresAt = new Date(
     context.clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS,
   );
@@ -55,7 +61,6 @@ export async function sendSignInCode(context, email) {
     VALUES (${hashText(email)}, ${hashCode(email, code)}, ${expiresAt})
     ON CONFLICT (auth_id) DO UPDATE
     SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0`);
-  await mailCode(context, email, code);
 }
 
 // The UPDATE locks the row, so concurrent attempts are counted one by one.

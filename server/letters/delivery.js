@@ -99,6 +99,10 @@ export async function sendLetter(context, { messageId, attempts }) {
       date: message.createdAt,
     });
   } catch (error) {
+    // A send that the shutdown interrupted uses no attempt: the job runs again.
+    if (context.isStopping && !error.responseCode) {
+      throw error;
+    }
     context.logger.warn({ error }, 'MessageSender refused a letter');
     await retryUntilRecorded(context, () =>
       recordRefusal(context, message, error),

@@ -52,6 +52,7 @@ export function createSmtpMessageSender(settings) {
         messageId: `<${body.messageId}@${mailDomain}>`,
       });
     },
-    close: () => transport.close(),
+    /** Rejects the sends that wait for a connection; with `force`, all of them. */
+    close: ({ force = false } = {}) => transport.close({ force }),
   };
 }

@@ -1,7 +1,8 @@
 import express from 'express';
 import helmet from 'helmet';
 
-import { isConnectionError, sql } from './database.js';
+import { sql } from './database.js';
+import { isTransientError } from './databaseErrors.js';
 import { ApiError } from './errors.js';
 
 const MAX_BODY_BYTES = 128 * 1024;
@@ -42,20 +43,28 @@ export function convertToApiError(error, logger) {
     });
   }
   logger.error({ error }, 'Request failed');
-  return new ApiError(isConnectionError(error) ? 'unavailable' : 'internal');
+  return new ApiError(isTransientError(error) ? 'unavailable' : 'internal');
 }
 
-export function createHttpApp({ settings, database, logger }, router) {
+// The route has no rate limit, so concurrent requests share one query.
+function createHealthHandler(database) {
+  let pendingQuery = null;
+  return async (request, response) => {
+    pendingQuery ??= database.query(sql`SELECT 1`).finally(() => {
+      pendingQuery = null;
+    });
+    await pendingQuery;
+    response.json({ status: 'ok' });
+  };
+}
+
+export function createHttpApp({ database, logger }, router) {
   const app = express();
-  app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger), helmet(), disableCaching);
   app.use(express.json({ limit: MAX_BODY_BYTES }));
 
-  app.get('/health', async (request, response) => {
-    await database.query(sql`SELECT 1`);
-    response.json({ status: 'ok' });
-  });
+  app.get('/health', createHealthHandler(database));
   app.use(router);
 
   app.use(() => {

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@townbell/common/constants.js';
 import { formatQuantity } from '@townbell/common/text.js';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 
+import { sql } from './database.js';
 import { ApiError } from './errors.js';
 
 function createRateLimitError(waitMs) {
@@ -22,6 +23,7 @@ export function createRateLimiter(database, { name, limit, windowMs }) {
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
+    clearExpiredByTimeout: false,
     keyPrefix: name,
     points: limit,
     duration: windowMs / SECOND_MS,
@@ -36,7 +38,15 @@ export function createRateLimiter(database, { name, limit, windowMs }) {
         throw createRateLimitError(msBeforeNext);
       }
     },
+    /** Gives back one use that had no effect. */
+    refund: key => counter.reward(key),
   };
+}
+
+export async function deleteExpiredRateLimits({ database, clock }) {
+  await database.query(
+    sql`DELETE FROM rate_limits WHERE expire <= ${clock.now().getTime()}`,
+  );
 }
 
 /**

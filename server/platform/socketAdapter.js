@@ -1,41 +1,78 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { MINUTE_MS, SECOND_MS } from '@townbell/common/constants.js';
 
-import { createPool } from './database.js';
+import { isTransientError } from './databaseErrors.js';
+import { connectListener } from './listenerConnection.js';
+import { createPool } from './pool.js';
 
-const POOL_SIZE = 3;
+const POOL_OPTIONS = { name: 'events', size: 3, timeoutMs: 10 * SECOND_MS };
 // NOTIFY takes fewer than 8,000 bytes; the adapter's default allows exactly 8,000.
 const MAX_NOTIFY_BYTES = 7900;
+const RETRY_DELAY_MS = 250;
+// Longer than the heartbeat timeout, after which other processes resync anyway.
+const RETRY_TIMEOUT_MS = MINUTE_MS;
 
 /**
- * Creates the adapter that carries events between processes. Events are lost
- * while its LISTEN connection is down, so `onReconnect` runs when it is back.
+ * Creates the adapter that carries events between processes. Events before
+ * `onListening` were not received. `onError` means that one was dropped.
  */
-export function createSocketAdapter({ databaseUrl, logger, onReconnect }) {
-  const pool = createPool({ databaseUrl, logger, size: POOL_SIZE });
-  let hasConnected = false;
+export function createSocketAdapter({
+  databaseUrl,
+  logger,
+  onListening,
+  onError,
+}) {
+  const pool = createPool({ databaseUrl, logger, ...POOL_OPTIONS });
+  const pendingQueries = new Set();
+  let isClosing = false;
 
-  // The adapter calls `connect` only for its LISTEN connection.
-  async function connectListener() {
-    const client = await pool.connect();
-    // The adapter abandons a dropped client without releasing its pool slot.
-    client.once('end', () => client.release(true));
-    if (hasConnected) {
-      // "drain" follows the LISTEN statement that the adapter sends next.
-      client.once('drain', onReconnect);
+  // The adapter drops an event whose statement fails. Every event is safe to repeat.
+  async function queryWithRetries(text, values) {
+    const deadline = performance.now() + RETRY_TIMEOUT_MS;
+    while (true) {
+      try {
+        return await pool.query(text, values);
+      } catch (error) {
+        const canRetry = !isClosing && performance.now() < deadline;
+        if (!canRetry || !isTransientError(error)) {
+          throw error;
+        }
+        await sleep(RETRY_DELAY_MS);
+      }
     }
-    hasConnected = true;
-    return client;
+  }
+
+  function trackQuery(text, values) {
+    const query = queryWithRetries(text, values);
+    pendingQueries.add(query);
+    return query.finally(() => pendingQueries.delete(query));
+  }
+
+  // pool.end() would abandon the statements that wait for a connection.
+  async function close() {
+    isClosing = true;
+    while (pendingQueries.size > 0) {
+      await Promise.allSettled(pendingQueries);
+      // Lets the adapter follow a stored attachment with its NOTIFY.
+      await sleep(0);
+    }
+    await pool.end();
   }
 
   const adapter = createAdapter(
     {
-      connect: connectListener,
-      query: (text, values) => pool.query(text, values),
+      connect: () => connectListener({ pool, logger, onListening }),
+      query: trackQuery,
     },
     {
       payloadThreshold: MAX_NOTIFY_BYTES,
-      errorHandler: error => logger.error({ error }, 'Socket adapter error'),
+      errorHandler(error) {
+        logger.error({ error }, 'Socket adapter error');
+        onError();
+      },
     },
   );
-  return { adapter, close: () => pool.end() };
+  return { adapter, close };
 }

@@ -1,49 +1,52 @@
-import { MINUTE_MS } from '@townbell/common/constants.js';
+import { EventEmitter, once } from 'node:events';
+
+import { SECOND_MS } from '@townbell/common/constants.js';
 import { Server } from 'socket.io';
 
 import { convertToApiError } from './http.js';
+import { listenForResyncs, resyncLocalSockets } from './resync.js';
 import { createSocketAdapter } from './socketAdapter.js';
+import { createUpgradeLimiter, limitMessageRate } from './socketLimits.js';
 import { parseInput } from './validation.js';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
-const MAX_MESSAGES_PER_MINUTE = 300;
+const AUTHENTICATION_TIMEOUT_MS = 15 * SECOND_MS;
 
 export function getUserRoom(userId) {
   return `user:${userId}`;
 }
 
-function limitMessageRate(socket) {
-  let windowStart = 0;
-  let messageCount = 0;
-  socket.onAny(() => {
-    if (Date.now() - windowStart > MINUTE_MS) {
-      windowStart = Date.now();
-      messageCount = 0;
-    }
-    messageCount += 1;
-    if (messageCount > MAX_MESSAGES_PER_MINUTE) {
-      socket.disconnect(true);
-    }
-  });
-}
-
-export function createSocketServer({ databaseUrl, logger }) {
+/** Resolves once this process receives the events of the others. */
+export async function createSocketServer({ settings, database, logger }) {
+  const adapterEvents = new EventEmitter();
   const { adapter, close: closeAdapter } = createSocketAdapter({
-    databaseUrl,
+    databaseUrl: settings.databaseUrl,
     logger,
-    // Clients reconnect, which authenticates them again and makes them resync.
-    onReconnect: () =>
-      io.sockets.sockets.forEach(socket => socket.conn.close()),
+    onListening: () => adapterEvents.emit('listening'),
+    onError: () => resyncLocalSockets(io),
   });
   const io = new Server({
     adapter,
+    allowRequest: createUpgradeLimiter({ settings, database, logger }),
+    connectTimeout: AUTHENTICATION_TIMEOUT_MS,
     // Without HTTP polling, several processes need no sticky sessions.
     transports: ['websocket'],
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
-  io.on('connection', limitMessageRate);
+  listenForResyncs(io);
+
+  await once(adapterEvents, 'listening');
+  adapterEvents.on('listening', () => {
+    logger.warn('Event listener reconnected');
+    resyncLocalSockets(io);
+  });
   return { io, closeAdapter };
+}
+
+export function attachSocketServer(io, httpServer) {
+  io.attach(httpServer);
+  io.engine.on('connection', limitMessageRate);
 }
 
 /**

@@ -1,9 +1,14 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Logger, runTaskList } from 'graphile-worker';
 
-import { createPool } from './database.js';
 import { startJobRecovery } from './jobRecovery.js';
+import { createPool } from './pool.js';
 
 const POLL_INTERVAL_MS = 1000;
+const STATEMENT_TIMEOUT_MS = 5000;
+const RELEASE_TIMEOUT_MS = 1000;
 const QUERY_CONNECTION_COUNT = 2;
 
 // graphile-worker's messages quote error messages, which can hold user data.
@@ -18,6 +23,19 @@ function createWorkerLogger(logger) {
   });
 }
 
+// After a failed job release, graphile-worker 0.17 shuts the pool down but can
+// leave its promise pending forever. These events mean that its jobs have ended.
+function waitForPoolExit(workerPool, events) {
+  const shutdown = Promise.race([
+    once(events, 'pool:gracefulShutdown:complete'),
+    once(events, 'pool:gracefulShutdown:error'),
+  ]);
+  return Promise.race([
+    workerPool.promise,
+    shutdown.then(() => sleep(RELEASE_TIMEOUT_MS, undefined, { ref: false })),
+  ]);
+}
+
 /**
  * Starts one worker pool per `{ tasks, concurrency }` group, so that a backlog
  * in one group never delays another. Tasks are called as `task(context, payload)`.
@@ -27,6 +45,8 @@ export function startWorkers(context, groups) {
   const pool = createPool({
     databaseUrl: settings.databaseUrl,
     logger,
+    name: 'jobs',
+    timeoutMs: STATEMENT_TIMEOUT_MS,
     // Each worker pool holds one connection for LISTEN.
     size: groups.length + QUERY_CONNECTION_COUNT,
   });
@@ -55,14 +75,15 @@ export function startWorkers(context, groups) {
       noHandleSignals: true,
       pollInterval: POLL_INTERVAL_MS,
       logger: createWorkerLogger(logger),
-      // Only batched releases are retried after a dropped connection; the
-      // unbatched default is an unhandled rejection.
+      // A failed batched release shuts the pool down, and the loop replaces it.
+      // With the unbatched default it is an unhandled rejection.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };
     while (!isStopping) {
-      const workerPool = runTaskList(options, taskList, pool);
+      const events = new EventEmitter();
+      const workerPool = runTaskList({ ...options, events }, taskList, pool);
       workerPools.add(workerPool);
-      await workerPool.promise.catch(error =>
+      await waitForPoolExit(workerPool, events).catch(error =>
         logger.error({ error }, 'Worker pool exited'),
       );
       workerPools.delete(workerPool);

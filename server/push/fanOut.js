@@ -31,7 +31,7 @@ async function insertInboxRows(transaction, message, now) {
  * that the cap holds back the latest push in whichever order the jobs run.
  */
 export function fanOutMessages({ database, clock }, publisherId) {
-  return database.runTransaction(async transaction => {
+  return database.runBulkTransaction(async transaction => {
     await acquireFanOutLock(transaction, publisherId);
     const messages = await transaction.query(sql`
       SELECT push_messages.id, push_messages.publisher_id,

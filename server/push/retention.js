@@ -33,7 +33,7 @@ export async function deleteOldNotifications({ database, clock }) {
   const cutoff = new Date(clock.now() - NOTIFICATION_RETENTION_DAYS * DAY_MS);
   let hasMoreMessages = true;
   while (hasMoreMessages) {
-    hasMoreMessages = await database.runTransaction(transaction =>
+    hasMoreMessages = await database.runBulkTransaction(transaction =>
       purgeNextMessage(transaction, cutoff),
     );
   }

@@ -45,6 +45,7 @@ export async function startServerProcess({
     url,
     pid: child.pid,
     readOutput,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
     /** Sends `signal` and resolves to the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -21,7 +21,7 @@ const testLogger = {
   },
 };
 
-function moveJobsEarlier(database, durationMs) {
+export function moveJobsEarlier(database, durationMs) {
   return database.query(sql`
     SELECT graphile_worker.reschedule_jobs(
       ARRAY[id], run_at := run_at - ${durationMs}::float8 * interval '1 millisecond')

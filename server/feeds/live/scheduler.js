@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { isConnectionError } from '../../platform/database.js';
+import { isConnectionError } from '../../platform/databaseErrors.js';
 
 const TURN_INTERVAL_MS = 250;
 const MAX_TURNS_PER_WINDOW = 4;

@@ -33,7 +33,7 @@ test('sockets are closed for a resync when the LISTEN connection is restored', a
 
   await server.database.query(sql`
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND query LIKE 'LISTEN "socket.io%'`);
+    WHERE datname = current_database() AND application_name = 'townbell-events'`);
 
   await expect(disconnection).resolves.toBe('transport close');
 });
