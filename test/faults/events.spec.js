@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { ANNOUNCEMENTS } from '../../server/platform/announcements.js';
+import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { startDatabaseProxy } from './support/databaseProxy.js';
+
+let receiver;
+let proxy;
+let sender;
+
+beforeAll(async () => {
+  receiver = await startTestServer();
+  proxy = await startDatabaseProxy(receiver.databaseUrl);
+  sender = await startTestServer({ databaseUrl: proxy.url });
+});
+
+afterAll(async () => {
+  await sender.stop();
+  await proxy.close();
+  await receiver.stop();
+});
+
+// 500 announcements exceed a NOTIFY, so they travel through the attachment table.
+test.each([1, 500])(
+  '%i announcements that failed to send arrive after the outage',
+  async count => {
+    const expectedPayloads = Array.from({ length: count }, () => ({
+      userId: randomUUID(),
+    }));
+    const payloads = [];
+    receiver.context.announcer.subscribe(ANNOUNCEMENTS.userChanged, batch =>
+      payloads.push(...batch),
+    );
+
+    proxy.startOutage();
+    expectedPayloads.forEach(payload =>
+      sender.context.announcer.announce(ANNOUNCEMENTS.userChanged, payload),
+    );
+    sender.context.announcer.flush();
+    await waitUntil(() => proxy.countRefusals() >= 10);
+    proxy.endOutage();
+    await waitUntil(() => payloads.length > 0);
+
+    expect(payloads).toEqual(expectedPayloads);
+  },
+);
