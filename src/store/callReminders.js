@@ -1,7 +1,6 @@
 import { buildActionLink } from '@townbell/common/links.js';
 import { useAtom } from 'jotai';
 
-import { useRequestNotificationPermission } from './notificationPermission';
 import { useDevice } from './runtimeContext';
 import { createUserAtom } from './session';
 
@@ -11,7 +10,6 @@ const remindersAtom = createUserAtom('callReminders', []);
 /** Manages the local notification that reminds the user of `action` at `time`. */
 export function useCallReminder(action, time) {
   const { notifications } = useDevice();
-  const requestPermission = useRequestNotificationPermission();
   const [reminders, setReminders] = useAtom(remindersAtom);
   const upcomingReminders = reminders.filter(
     reminder => reminder.time > Date.now(),
@@ -23,7 +21,7 @@ export function useCallReminder(action, time) {
 
   /** Resolves to false when notifications are not allowed. */
   async function scheduleReminder() {
-    if (!(await requestPermission())) {
+    if (!(await notifications.hasPermission())) {
       return false;
     }
     await notifications.scheduleReminder({

@@ -81,26 +81,9 @@ export function useNotificationPrompt() {
   return () => promptForNotifications(runtime);
 }
 
-/** Returns a function for a user who asks for a reminder; it resolves to whether one can show. */
-export function useRequestNotificationPermission() {
-  const runtime = useRuntime();
-  return async () => {
-    await promptForNotifications(runtime);
-    return runtime.device.notifications.hasPermission();
-  };
-}
-
+/** `hasRequested` stays false until the first follow, the only step that asks. */
 export function useNotificationPermission() {
-  const runtime = useRuntime();
   const hasPermission = useAtomValue(hasPermissionAtom);
   const hasRequested = useAtomValue(hasRequestedPermissionAtom);
-  return {
-    isOff: hasPermission === false,
-    hasRequested,
-    // The system shows its prompt only once; after that, only settings can allow it.
-    turnOn: () =>
-      hasRequested
-        ? runtime.device.notifications.openSettings()
-        : promptForNotifications(runtime),
-  };
+  return { isOff: hasPermission === false, hasRequested };
 }

@@ -1,6 +1,7 @@
 import { buildActionLink } from '@townbell/common/links.js';
 
 import { createAction } from '../support/fixtures/actions.js';
+import { createNewYorkDelegation } from '../support/fixtures/officials.js';
 import { createPublisher } from '../support/fixtures/publishers.js';
 import {
   createFollowedPublisher,
@@ -20,6 +21,8 @@ import {
   signInByEmail,
 } from './support/phone.js';
 import { expect, test } from './support/test.js';
+
+const FEDERAL_HOLIDAY_TIME = '2027-01-18T17:00:00Z';
 
 const findHeading = (page, name) =>
   page.getByRole('heading', { name, exact: true });
@@ -172,6 +175,24 @@ test('field case: a link opened on a fresh install opens after sign-in and onboa
   await pressButton(page, /^Skip/);
 
   await expect(findHeading(page, action.title)).toBeVisible();
+});
+
+test('a reminder does not ask for permission before the first follow', async ({
+  server,
+  openPhone,
+}) => {
+  await createNewYorkDelegation(server);
+  const action = await createAction(server, await createPublisher(server));
+  const page = await openPhone(null, { link: buildActionLink(action.id) });
+  await page.clock.setSystemTime(FEDERAL_HOLIDAY_TIME);
+  await signInByEmail(page, server, (await createUser(server)).email);
+
+  await pressButton(page, 'Remind me');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'Reminders need notifications. Follow Clean Water Now to turn them on.',
+  );
+  await expect(findButton(page, 'Allow')).toBeHidden();
 });
 
 test.describe('after the first follow', () => {

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import SecondaryText from '../../components/SecondaryText';
 import { useCallReminder } from '../../store/callReminders';
+import { useNotificationPermission } from '../../store/notificationPermission';
 import { useToast } from '../../store/toast';
 import { formatDateTime, formatTime } from '../../utils/dates';
 
@@ -16,13 +17,17 @@ const ReminderButton = ({ action, time }) => {
     time,
   );
   const showToast = useToast();
+  const { hasRequested } = useNotificationPermission();
+  const refusalMessage = hasRequested
+    ? "Notifications are off. Turn them on in your phone's settings to get a reminder."
+    : `Reminders need notifications. Follow ${action.publisher.name} to turn them on.`;
 
   const requestReminder = async () => {
     const isAllowed = await scheduleReminder();
     showToast({
       message: isAllowed
         ? `We'll remind you ${formatDateTime(time)}.`
-        : "Notifications are off. Turn them on in your phone's settings to get a reminder.",
+        : refusalMessage,
     });
   };
 

@@ -1,27 +1,21 @@
 import Card from '../../components/Card';
 import LinkRow from '../../components/LinkRow';
 import { useNotificationPermission } from '../../store/notificationPermission';
-
-const DENIED_TEXTS = {
-  title: 'Notifications off',
-  description: 'Open system settings to turn them on.',
-};
-const UNREQUESTED_TEXTS = {
-  title: 'Turn on notifications',
-  description: 'Hear about calls to action, your events and your letters.',
-};
+import { useDevice } from '../../store/runtimeContext';
 
 const NotificationsOffRow = () => {
-  const { isOff, hasRequested, turnOn } = useNotificationPermission();
-  if (!isOff) {
+  const { notifications } = useDevice();
+  const { isOff, hasRequested } = useNotificationPermission();
+  if (!isOff || !hasRequested) {
     return null;
   }
   return (
     <Card hasRows>
       <LinkRow
         icon="bell-off-outline"
-        {...(hasRequested ? DENIED_TEXTS : UNREQUESTED_TEXTS)}
-        onPress={turnOn}
+        title="Notifications off"
+        description="Open system settings to turn them on."
+        onPress={() => notifications.openSettings()}
       />
     </Card>
   );
