@@ -49,11 +49,14 @@ async function displayNewPushes(runtime, pushes, earlierPushes) {
   );
 }
 
-/** Displays one batch at a time, since the socket and a fetch can bring the same push. */
-function enqueueDisplay(runtime, pushes, earlierPushes = []) {
-  const display = () => displayNewPushes(runtime, pushes, earlierPushes);
-  displayQueue = displayQueue.then(display, display);
+/** Runs one task at a time, since the socket and a fetch can bring the same push. */
+function enqueueTask(task) {
+  displayQueue = displayQueue.then(task, task);
   return displayQueue;
+}
+
+function enqueueDisplay(runtime, pushes, earlierPushes = []) {
+  return enqueueTask(() => displayNewPushes(runtime, pushes, earlierPushes));
 }
 
 async function replayPendingPushes(runtime, sessionToken, earlierPushes = []) {
@@ -111,6 +114,6 @@ export function startPushReceiver(runtime) {
       receivePendingPushes(runtime);
     }),
     // The next person to use this phone must not see what its last user followed.
-    () => device.notifications.clearNotifications(),
+    () => enqueueTask(() => device.notifications.clearNotifications()),
   ];
 }

@@ -168,8 +168,24 @@ test('a fetch that returns after sign-out shows nothing', async () => {
   expect(notifications.showPush).not.toHaveBeenCalled();
 });
 
-test('sign-out clears the displayed notifications', () => {
+test('a push that is being displayed during sign-out is cleared too', async () => {
+  const displayedPushes = [];
+  notifications.clearNotifications.mockImplementation(async () => {
+    displayedPushes.length = 0;
+  });
+  notifications.showPush.mockImplementation(async push => {
+    signOut(phone.runtime.store);
+    displayedPushes.push(push);
+  });
+
+  await receiveLivePush(createPush());
+
+  expect(displayedPushes).toEqual([]);
+});
+
+test('sign-out clears the displayed notifications', async () => {
   signOut(phone.runtime.store);
+  await flushPromises();
 
   expect(notifications.clearNotifications).toHaveBeenCalledTimes(1);
 });
