@@ -5,9 +5,13 @@ export function openUrl(url) {
   return Linking.openURL(url);
 }
 
-/** Calls `listener` with the link that launched the app, and with each later one. */
+/** Resolves to the link that opened the current activity or scene, or null. */
+export function getLaunchLink() {
+  return Linking.getInitialURL();
+}
+
+/** Calls `listener` with each link that arrives after the launch. */
 export function subscribeToLinks(listener) {
-  Linking.getInitialURL().then(url => url && listener(url));
   const subscription = Linking.addEventListener('url', ({ url }) =>
     listener(url),
   );

@@ -11,7 +11,3 @@ export function openLink(store, url) {
     store.set(pendingLinkAtom, url);
   }
 }
-
-export function startLinkListener({ store, device }) {
-  return [device.subscribeToLinks(url => openLink(store, url))];
-}

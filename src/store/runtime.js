@@ -3,7 +3,6 @@ import { createStore } from 'jotai';
 
 import { configureApi } from '../api/client';
 import { startDeviceStateTracking } from './deviceState';
-import { startLinkListener } from './links';
 import { startPermissionTracking } from './notificationPermission';
 import { startLaunchPressListener } from './notificationPresses';
 import { requestServerCheck } from './reachability';
@@ -61,7 +60,6 @@ function startSessionSupervisor(runtime) {
 /** Tasks that run whether or not a user is signed in. */
 const APP_TASKS = [
   startDeviceStateTracking,
-  startLinkListener,
   startLaunchPressListener,
   startPermissionTracking,
   startSessionSupervisor,

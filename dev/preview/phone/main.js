@@ -9,6 +9,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { createHttpClient } from '../../../src/api/client';
 import { createSocketClient } from '../../../src/api/socket';
 import App from '../../../src/App';
+import { openLink } from '../../../src/store/links';
 import { handleNotificationPress } from '../../../src/store/notificationPresses';
 import { createRuntime } from '../../../src/store/runtime';
 import { signIn } from '../../../src/store/session';
@@ -24,6 +25,7 @@ const runtime = createRuntime({
   device: createPreviewDevice(),
 });
 
+runtime.device.subscribeToLinks(url => openLink(runtime.store, url));
 runtime.device.notifications.subscribeToPresses(data =>
   handleNotificationPress(runtime, data),
 );

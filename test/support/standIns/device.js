@@ -38,10 +38,8 @@ export function createTestDevice() {
     openUrl: jest.fn().mockResolvedValue(),
     shareText: jest.fn().mockResolvedValue(),
     subscribeToAppState: createSubscriber('appState'),
-    subscribeToLinks: createSubscriber('link'),
     subscribeToNetwork: createSubscriber('network'),
     simulateAppState: appState => emitter.emit('appState', appState),
-    simulateLink: url => emitter.emit('link', url),
     simulateNetwork: hasNetwork => emitter.emit('network', hasNetwork),
   };
 }

@@ -1,45 +1,13 @@
 // Runs once per platform; see `projects` in test/jest.app.config.cjs.
-import { renderAsync, screen } from '@testing-library/react-native';
-import { AppRegistry, Platform } from 'react-native';
-import BootSplash from 'react-native-bootsplash';
+import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { HISTORY_LINK } from '@townbell/common/links.js';
+import { Linking, Platform } from 'react-native';
 
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-
-// These native libraries publish no mock.
-jest.mock('react-native-background-fetch', () => ({
-  configure: jest.fn(),
-  registerHeadlessTask: jest.fn(),
-}));
-jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
-jest.mock('react-native-config', () => ({
-  API_URL: 'https://api.example.test',
-}));
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: {},
-  getGenericPassword: jest.fn().mockResolvedValue(false),
-  setGenericPassword: jest.fn(),
-}));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+import App from '../../../src/App';
+import { pendingLinkAtom } from '../../../src/store/links';
+import { loadRootComponent } from './support/entryPoint';
 
 jest.useFakeTimers();
-
-// The name that MainActivity.kt and AppDelegate.swift start.
-const NATIVE_COMPONENT_NAME = 'Townbell';
-
-function loadRootComponent() {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../../index');
-  const providersByName = Object.fromEntries(registerComponent.mock.calls);
-  return providersByName[NATIVE_COMPONENT_NAME]();
-}
 
 // Outside the test, so that a cold transform does not count toward its timeout.
 const Root = loadRootComponent();
@@ -48,5 +16,17 @@ test(`a first launch on ${Platform.OS} goes from the splash to Welcome`, async (
   await renderAsync(<Root />);
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
-  expect(BootSplash.hide).toHaveBeenCalled();
+  expect(jest.requireMock('react-native-bootsplash').hide).toHaveBeenCalled();
+});
+
+test('a link that reopens the screens in a running process is kept for sign-in', async () => {
+  await renderAsync(<Root />);
+  await screen.findByLabelText('Email address');
+  const { store } = screen.UNSAFE_getByType(App).props.runtime;
+  await screen.unmountAsync();
+  Linking.getInitialURL.mockResolvedValueOnce(HISTORY_LINK);
+
+  await renderAsync(<Root />);
+
+  await waitFor(() => expect(store.get(pendingLinkAtom)).toBe(HISTORY_LINK));
 });
