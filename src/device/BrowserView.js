@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { parseHttpsUrl } from '@townbell/common/urls.js';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler } from 'react-native';
@@ -20,10 +21,11 @@ const BrowserView = ({ url, onUrlChange, renderLoading, renderError }) => {
   const [sourceUrl, setSourceUrl] = useState(url);
   const [canGoBack, setCanGoBack] = useState(false);
   const webViewRef = useRef(null);
+  const isFocused = useIsFocused();
 
   // Android's Back button steps through the page's history before it leaves.
   useEffect(() => {
-    if (canGoBack) {
+    if (canGoBack && isFocused) {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
@@ -33,7 +35,7 @@ const BrowserView = ({ url, onUrlChange, renderLoading, renderError }) => {
       );
       return () => subscription.remove();
     }
-  }, [canGoBack]);
+  }, [canGoBack, isFocused]);
 
   const trackNavigation = state => {
     setCanGoBack(state.canGoBack);

@@ -1,9 +1,12 @@
+import { buildActionLink } from '@townbell/common/links.js';
+
 import { sql } from '../../server/platform/database.js';
 import { expect, listStoredCompletions, test } from './support/actionScreen.js';
 import {
   findButton,
   findExternalApp,
   findText,
+  openLink,
   pressButton,
   pressDialogButton,
 } from './support/phone.js';
@@ -30,6 +33,21 @@ test("Donate opens the recipient's page under its host, then asks", async ({
   await expect
     .poll(() => listStoredCompletions(server))
     .toEqual(['donate self_reported friends']);
+});
+
+test('Donate works on an action that a link opened above another web page', async ({
+  openAction,
+}) => {
+  const { page, action } = await openAction({
+    action: { methods: ['donate'] },
+  });
+  await pressButton(page, 'Donate');
+  await findExternalApp(page, 'Web page').waitFor();
+  await openLink(page, buildActionLink(action.id));
+
+  await pressButton(page, 'Donate');
+
+  await expect(findExternalApp(page, 'Web page')).toBeVisible();
 });
 
 test('a donation link outside the approved domains cannot be opened', async ({

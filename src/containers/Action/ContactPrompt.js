@@ -14,12 +14,14 @@ const ContactPrompt = () => {
   const launchStatus = useAtomValue(launchStatusAtom);
   const navigation = useNavigation();
   const isBrowsing = contact !== null && launchStatus === 'browsing';
+  // A link can open another action, and so another page, above an open page.
+  const browsedContactId = isBrowsing ? contact.id : null;
 
   useEffect(() => {
-    if (isBrowsing) {
+    if (browsedContactId) {
       navigation.dispatch(StackActions.push('ContactBrowser'));
     }
-  }, [isBrowsing, navigation]);
+  }, [browsedContactId, navigation]);
 
   const isInAnotherApp =
     launchStatus === 'opening' || appState === 'background';
