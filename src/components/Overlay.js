@@ -33,7 +33,7 @@ const Overlay = ({ label, onClose, style, children }) => {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
-          onClose();
+          onClose?.();
           return true;
         },
       );

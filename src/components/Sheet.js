@@ -20,26 +20,32 @@ const Background = ({ style }) => {
   );
 };
 
-/** A bottom sheet, open while it is mounted. Keep text fields on screens instead. */
+/**
+ * A bottom sheet, open while it is mounted. Keep text fields on screens instead.
+ * Without `onClose`, neither a swipe, the backdrop nor Back dismisses it.
+ */
 const Sheet = ({ title, onClose, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isDismissible = Boolean(onClose);
   return (
     <Overlay
       label={title}
       onClose={onClose}
       style={{ backgroundColor: colors.backdrop }}>
-      <Pressable
-        role="button"
-        aria-label="Dismiss"
-        onPress={onClose}
-        style={styles.backdrop}
-      />
+      {isDismissible && (
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      )}
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        enablePanDownToClose
+        enablePanDownToClose={isDismissible}
         topInset={insets.top}
         handleComponent={Handle}
         backgroundComponent={Background}

@@ -48,6 +48,10 @@ function findCachedCopies(queryClient, actionId) {
     .sort((left, right) => right.updatedAt - left.updatedAt);
 }
 
+export function findCachedAction(queryClient, actionId) {
+  return findCachedCopies(queryClient, actionId)[0]?.action;
+}
+
 /** Replaces every cached copy of an action with `updateAction(copy)`, or removes it on null. */
 export function updateCachedAction(queryClient, actionId, updateAction) {
   const mapAction = action =>

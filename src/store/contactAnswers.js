@@ -1,7 +1,9 @@
+import { getActionState } from '@townbell/common/actionState.js';
 import { isBetterCallOutcome } from '@townbell/common/calls.js';
 import { formatOfficialName } from '@townbell/common/officials.js';
 
 import { findPreviousCompletion } from '../utils/completions';
+import { findCachedAction } from './actions';
 import { enqueueCompletion } from './completionQueue';
 import { showCompletionToast } from './completionToast';
 import {
@@ -11,6 +13,7 @@ import {
   startContact,
 } from './contactFlow';
 import { isOfflineAtom } from './reachability';
+import { userAtom } from './session';
 import { toastAtom } from './toast';
 
 // These do not say "recorded": the server may not have the completion yet.
@@ -20,7 +23,15 @@ const THANKS_MESSAGES = {
   email: 'Thanks for writing!',
   donate: 'Thanks for donating!',
 };
-const OFFLINE_MESSAGE = "Saved. It will sync when you're online.";
+
+function getToastMessage(store, method) {
+  if (!store.get(userAtom).displayName) {
+    return "Saved. Add your name when you're online to make it count.";
+  }
+  return store.get(isOfflineAtom)
+    ? "Saved. It will sync when you're online."
+    : THANKS_MESSAGES[method];
+}
 
 function buildCompletion(contact, outcome) {
   const { id, action, method, visibility, occurredAt } = contact;
@@ -59,16 +70,14 @@ function finishContact(
   store.set(pendingContactAtom, null);
   device.notifications.hideCallScript();
   if (completionIds.length > 0) {
-    const message = store.get(isOfflineAtom)
-      ? OFFLINE_MESSAGE
-      : THANKS_MESSAGES[method];
+    const message = getToastMessage(store, method);
     showCompletionToast(store, { message, completionIds, visibility });
   }
 }
 
 /** Logs the pending contact, then goes on to the next official if `shouldContinue`. */
 export async function confirmContact(runtime, { outcome, shouldContinue }) {
-  const { store } = runtime;
+  const { store, queryClient } = runtime;
   const contact = store.get(pendingContactAtom);
   // The second press of a double tap must not answer for the next official.
   if (!contact || store.get(launchStatusAtom) === 'opening') {
@@ -76,9 +85,14 @@ export async function confirmContact(runtime, { outcome, shouldContinue }) {
   }
   const completionIds = logAnswer(store, contact, outcome);
   const officialIndex = contact.officialIndex + 1;
-  if (shouldContinue && officialIndex < contact.officials.length) {
+  // The action may have been edited or closed since the sequence began.
+  const action =
+    findCachedAction(queryClient, contact.action.id) ?? contact.action;
+  const isOpen = getActionState(action, new Date()) === 'published';
+  if (shouldContinue && isOpen && officialIndex < contact.officials.length) {
     await startContact(runtime, {
       ...contact,
+      action,
       officialIndex,
       completionIds,
       office: null,

@@ -98,6 +98,38 @@ test('the question and the sequence survive the app being killed', async ({
   );
 });
 
+test('a tap outside the question does not discard the call', async ({
+  server,
+  openAction,
+}) => {
+  const { page } = await openAction();
+  await pressButton(page, 'Call Sen. Dana Okafor');
+  await returnToApp(page);
+  await findText(page, 'Did you get through?').waitFor();
+
+  await page.getByRole('dialog').click({ position: { x: 20, y: 200 } });
+  await pressDialogButton(page, 'Voicemail');
+
+  await expect
+    .poll(() => listStoredCompletions(server))
+    .toEqual(['call Okafor voicemail friends']);
+});
+
+test('"Call all" stops when the action closes during a call', async ({
+  openAction,
+}) => {
+  const { page, closeAction } = await openAction();
+  await pressButton(page, 'Call all 3');
+  await returnToApp(page);
+  await closeAction();
+  await page.getByText('This action has ended.').waitFor();
+
+  await pressDialogButton(page, 'Yes');
+
+  await expect(findButton(page, 'Dismiss')).toBeVisible();
+  await expect(findExternalApp(page, 'Dialer')).toBeHidden();
+});
+
 test('a district office is offered after Washington', async ({
   openAction,
 }) => {

@@ -62,7 +62,7 @@ const CallQuestion = ({ contact, hasLaunchFailed }) => {
   const phoneNumber = formatPhoneNumber(contact.office.phone);
 
   return (
-    <Sheet title="Did you get through?" onClose={dismissQuestion}>
+    <Sheet title="Did you get through?">
       <SecondaryText
         selectable>{`${describeContact(contact)}\n${contact.office.city} office · ${phoneNumber}`}</SecondaryText>
       {hasLaunchFailed && (

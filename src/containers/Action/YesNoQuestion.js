@@ -15,7 +15,7 @@ const YesNoQuestion = ({ contact, hasLaunchFailed }) => {
   const { shouldContinue, setShouldContinue, submitAnswer, dismissQuestion } =
     useContactAnswer();
   return (
-    <Sheet title={QUESTIONS[contact.method]} onClose={dismissQuestion}>
+    <Sheet title={QUESTIONS[contact.method]}>
       <SecondaryText>{describeContact(contact)}</SecondaryText>
       {hasLaunchFailed && (
         <Notice

@@ -17,6 +17,8 @@ const ACTION = {
   id: 'action',
   title: 'Keep the fund',
   script: 'Vote no, {official}.',
+  state: 'published',
+  deadline: null,
 };
 const OFFICIALS = [
   {
