@@ -1,3 +1,5 @@
+import { atom } from 'jotai';
+
 import { createCompletion, patchCompletion } from '../api/completions';
 import { getRetryDelay } from '../utils/backoff';
 import { describeRefusal } from '../utils/completions';
@@ -10,7 +12,13 @@ import {
 } from './completionQueue';
 import { isOfflineAtom } from './reachability';
 import { subscribeToResync } from './resync';
+import { userAtom } from './session';
 import { toastAtom } from './toast';
+
+// The server's refusal of a user without a name would be final.
+const canSyncAtom = atom(
+  get => !get(isOfflineAtom) && Boolean(get(userAtom)?.displayName),
+);
 
 function buildInput({
   id,
@@ -73,7 +81,7 @@ export function startCompletionSync(runtime) {
 
   async function syncNextEntry() {
     const [entry] = store.get(waitingCompletionsAtom);
-    if (!entry || isSending || store.get(isOfflineAtom)) {
+    if (!entry || isSending || !store.get(canSyncAtom)) {
       return;
     }
     clearTimeout(retryTimer);
@@ -98,7 +106,7 @@ export function startCompletionSync(runtime) {
   syncNextEntry();
   return [
     store.sub(waitingCompletionsAtom, syncNextEntry),
-    store.sub(isOfflineAtom, syncNextEntry),
+    store.sub(canSyncAtom, syncNextEntry),
     subscribeToResync(runtime, syncNextEntry),
     stopSync,
   ];

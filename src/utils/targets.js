@@ -9,6 +9,11 @@ export function getChannelMethod(channel) {
   return channel === 'website' ? 'email' : channel;
 }
 
+/** Tells whether the targets of `action` are unknown until `user` sets an address. */
+export function isAddressNeeded(action, user) {
+  return action.targetMode === 'my_officials' && !user.state;
+}
+
 export function isChannelOffered(action, channel) {
   return (
     action.methods.includes(getChannelMethod(channel)) &&

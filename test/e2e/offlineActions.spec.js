@@ -6,6 +6,7 @@ import {
   test,
 } from './support/actionScreen.js';
 import {
+  fillField,
   findButton,
   findText,
   openTab,
@@ -16,8 +17,8 @@ import {
 const COMPLETIONS_URL = '**/v1/actions/*/completions';
 
 /** Loads For You, cuts the network, and opens a card that was never opened. */
-async function openCardOffline(openAction) {
-  const scenario = await openAction({ startsOnFeed: true });
+async function openCardOffline(openAction, options) {
+  const scenario = await openAction({ startsOnFeed: true, ...options });
   const { page, action } = scenario;
   await findActionCard(page, action).waitFor();
   await page.waitForLoadState('networkidle');
@@ -76,6 +77,25 @@ test('an offline call and tweet sync when the network returns', async ({
     'call Okafor voicemail friends',
     'tweet Marchetti self_reported friends',
   ]);
+});
+
+test('a user with no name can call offline, and the call syncs once they add one', async ({
+  server,
+  openAction,
+}) => {
+  const { page } = await openCardOffline(openAction, {
+    user: { displayName: null },
+  });
+  await logVoicemail(page);
+  await page.context().setOffline(false);
+
+  await pressButton(page, 'Add my name');
+  await fillField(page, 'Name', 'Sam Rivera');
+  await pressButton(page, 'Continue');
+
+  await expect
+    .poll(() => listStoredCompletions(server))
+    .toEqual(['call Okafor voicemail friends']);
 });
 
 test('a call syncs exactly once through a timeout, a restart and a 401', async ({

@@ -1,5 +1,6 @@
 import { CONTACT_METHODS } from '@townbell/common/constants.js';
 
+import MissingNameNotice from '../../components/MissingNameNotice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
@@ -39,6 +40,7 @@ const ActionDetail = ({ action }) => {
       <ScrollContent>
         <ActionSummary action={action} state={participation.state} />
         <RefusalNotices actionId={action.id} />
+        <MissingNameNotice />
         {hasTargets && <TargetSection participation={participation} />}
         <ScriptSection participation={participation} />
         {action.methods.includes('petition') && (

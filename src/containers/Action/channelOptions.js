@@ -5,6 +5,7 @@ import { hasSigned } from '../../utils/completions';
 import { METHOD_LABELS } from '../../utils/labels';
 import {
   CONTACT_CHANNELS,
+  isAddressNeeded,
   isChannelOffered,
   planContacts,
 } from '../../utils/targets';
@@ -51,7 +52,7 @@ function buildOption(
 function listContactOptions(participation) {
   const { action, user } = participation;
   // Without an address, each button asks for it and then carries on.
-  if (action.targetMode === 'my_officials' && !user.state) {
+  if (isAddressNeeded(action, user)) {
     return CONTACT_CHANNELS.filter(
       channel => channel !== 'website' && isChannelOffered(action, channel),
     ).map(channel => buildOption(channel));

@@ -13,12 +13,16 @@ import { useRuntime } from '../../store/runtimeContext';
 import { useUser } from '../../store/session';
 import { listTargets, useTargets } from '../../store/targets';
 import { useToast } from '../../store/toast';
-import { getChannelMethod, planContacts } from '../../utils/targets';
+import {
+  getChannelMethod,
+  isAddressNeeded,
+  planContacts,
+} from '../../utils/targets';
 
 const OFFLINE_CHANNELS = ['call', 'tweet'];
 
 function isZipNeeded(action, channel, user) {
-  const needsAddress = action.targetMode === 'my_officials' && !user.state;
+  const needsAddress = isAddressNeeded(action, user);
   if (channel === 'call') {
     return needsAddress;
   }
@@ -85,9 +89,13 @@ export function useParticipation(action) {
 
   /** Starts `channel` for one `official`, or for all who remain. */
   async function startChannel(channel, { official, office } = {}) {
-    const profile = await requestProfile({
-      needsZip: isZipNeeded(action, channel, user),
-    });
+    // A profile cannot be saved offline, so MissingNameNotice asks afterwards.
+    const profile =
+      isOffline && !isAddressNeeded(action, user)
+        ? user
+        : await requestProfile({
+            needsZip: isZipNeeded(action, channel, user),
+          });
     if (!profile) {
       return;
     }

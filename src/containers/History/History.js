@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import MissingNameNotice from '../../components/MissingNameNotice';
 import OutcomeCounts from '../../components/OutcomeCounts';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import { useQueuedCompletions } from '../../store/completionQueue';
 import { useHistory, useHistoryCounts } from '../../store/history';
 import { SCREEN_MARGIN } from '../../theme';
-import { useQueuedCompletions } from '../../store/completionQueue';
 import HistoryCard from './HistoryCard';
 import UnsyncedCard from './UnsyncedCard';
 
@@ -23,7 +24,8 @@ const History = ({ navigation }) => {
   const header = (
     <View style={styles.header}>
       {unsyncedEntries.length > 0 && (
-        <Section title="Saved on this phone">
+        <Section title="Not synced">
+          <MissingNameNotice />
           {unsyncedEntries.map(entry => (
             <UnsyncedCard key={entry.id} entry={entry} />
           ))}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { patchMe } from '../../../src/api/me';
 import {
   completionQueueAtom,
   enqueueCompletion,
@@ -53,6 +54,18 @@ function enqueueCall() {
   return id;
 }
 
+async function addName() {
+  phone.runtime.store.set(
+    userAtom,
+    await patchMe({ displayName: 'Sam Rivera' }),
+  );
+}
+
+async function signInWithName(email) {
+  await phone.signIn(email);
+  await addName();
+}
+
 const flushRequests = () => jest.advanceTimersByTimeAsync(0);
 const advancePastRetry = () =>
   jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
@@ -65,7 +78,7 @@ const listSentIds = () =>
 beforeEach(async () => {
   storedCompletions = new Map();
   phone.api.handlers[ROUTE] = storeCompletion;
-  await phone.signIn('sam@example.test');
+  await signInWithName('sam@example.test');
   await flushRequests();
 });
 
@@ -94,6 +107,19 @@ test('entries wait offline, then go once each and in order', async () => {
   await flushRequests();
 
   expect(listSentIds()).toEqual(ids);
+});
+
+test('an entry waits until its user has a name', async () => {
+  signOut(phone.runtime.store);
+  await phone.signIn('ana@example.test');
+  const id = enqueueCall();
+  await advancePastRetry();
+  expect(listSentIds()).toEqual([]);
+
+  await addName();
+  await flushRequests();
+
+  expect(listSentIds()).toEqual([id]);
 });
 
 test('an entry is sent after a restart', async () => {
@@ -136,7 +162,7 @@ describe('after a 401', () => {
   });
 
   test('the same user sends the entry', async () => {
-    await phone.signIn('sam@example.test');
+    await signInWithName('sam@example.test');
     await flushRequests();
 
     expect([...storedCompletions.values()]).toMatchObject([
@@ -145,7 +171,7 @@ describe('after a 401', () => {
   });
 
   test('another user neither sees nor sends it', async () => {
-    await phone.signIn('ana@example.test');
+    await signInWithName('ana@example.test');
     await advancePastRetry();
 
     expect(readQueue()).toEqual([]);
@@ -211,7 +237,7 @@ test('sign-out erases the queue', async () => {
   enqueueCall();
 
   signOut(phone.runtime.store);
-  await phone.signIn('sam@example.test');
+  await signInWithName('sam@example.test');
 
   expect(readQueue()).toEqual([]);
 });
