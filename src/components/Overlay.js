@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect, useId } from 'react';
 import {
@@ -19,14 +20,18 @@ import { useAnnouncement } from './useAnnouncement';
 const Overlay = ({ label, onClose, style, children }) => {
   const overlayId = useId();
   const [openOverlayIds, setOpenOverlayIds] = useAtom(openOverlayIdsAtom);
+  // A link or a notification can open another screen over this overlay's own.
+  const isScreenFocused = useIsFocused();
   const isTopmost = openOverlayIds.at(-1) === overlayId;
   useAnnouncement(label);
 
   useEffect(() => {
-    Keyboard.dismiss();
-    setOpenOverlayIds(ids => [...ids, overlayId]);
-    return () => setOpenOverlayIds(ids => ids.filter(id => id !== overlayId));
-  }, [overlayId, setOpenOverlayIds]);
+    if (isScreenFocused) {
+      Keyboard.dismiss();
+      setOpenOverlayIds(ids => [...ids, overlayId]);
+      return () => setOpenOverlayIds(ids => ids.filter(id => id !== overlayId));
+    }
+  }, [isScreenFocused, overlayId, setOpenOverlayIds]);
 
   useEffect(() => {
     if (Platform.OS === 'android' && isTopmost) {
@@ -50,11 +55,19 @@ const Overlay = ({ label, onClose, style, children }) => {
         aria-hidden={!isTopmost}
         collapsable={false}
         onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, style]}>
+        style={[
+          StyleSheet.absoluteFill,
+          style,
+          !isScreenFocused && styles.hidden,
+        ]}>
         {children}
       </View>
     </Portal>
   );
 };
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});
 
 export default Overlay;

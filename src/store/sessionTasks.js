@@ -9,6 +9,7 @@ import { startFriendsListener } from './friends';
 import { startInstantAlertsManager } from './instantAlerts';
 import { startFollowerPrompt } from './notificationPermission';
 import { startOpenedReporter } from './notificationPresses';
+import { startPromptCleanup } from './promptCleanup';
 import { startPushReceiver } from './pushReceiver';
 import { startLetterListener } from './letters';
 import { startMyOfficialsSync } from './officials';
@@ -24,6 +25,7 @@ import { startSubscriptionSender } from './subscriptions';
 export const SESSION_TASKS = [
   startQueryCache,
   startReachabilityMonitor,
+  startPromptCleanup,
   startPushReceiver,
   startOpenedReporter,
   startFollowerPrompt,

@@ -3,6 +3,7 @@ import {
   fillField,
   findButton,
   findText,
+  openLink,
   openTab,
   pressButton,
   pressDialogButton,
@@ -63,6 +64,40 @@ test("sign-out erases the user's data from the phone", async ({
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
     user.id,
   );
+});
+
+test('a question left open by a 401 is not shown to the next user', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createUser(server);
+  const nextUser = await createUser(server);
+  const page = await openPhone(user);
+  await openTab(page, 'Me');
+  await pressButton(page, 'Sign out');
+  await user.delete('/v1/auth/token');
+
+  await signInByEmail(page, server, nextUser.email);
+
+  await expect(page.getByRole('heading', { name: 'For You' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('an open sheet waits behind the screen that a link opens', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openPhone(await createUser(server));
+  await openTab(page, 'Me');
+  await pressButton(page, /Who sees your activity/);
+
+  await openLink(page, 'townbell://history');
+  await expect(
+    page.getByRole('heading', { name: 'History', exact: true }),
+  ).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('radio', { name: 'Public' })).toBeInViewport();
 });
 
 test('the default visibility is changed from Me', async ({
