@@ -30,7 +30,7 @@ const seatQuerySchema = z.object({
 const searchQuerySchema = z.object({
   q: createLineSchema({ min: 0, max: 100 }).default(''),
 });
-const sortKeySchema = z.tuple([officialNameSchema, idSchema]);
+const sortKeySchema = z.tuple([z.boolean(), officialNameSchema, idSchema]);
 
 function parseSearchQuery(query) {
   return {

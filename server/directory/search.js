@@ -26,7 +26,7 @@ function buildSearchCondition(text) {
       WHERE strpos(search_name, word) = 0))`;
 }
 
-/** Returns a page of the officials that match `text`, ordered by last name. */
+/** Returns a page of the officials that match `text`, by last name, inactive ones last. */
 export async function searchOfficials(
   database,
   { text, limit, after, includeInactive = false },
@@ -34,8 +34,12 @@ export async function searchOfficials(
   const rows = await database.query(sql`
     SELECT ${OFFICIAL_COLUMNS} FROM officials
     WHERE (active OR ${includeInactive}) AND ${buildSearchCondition(text)}
-      ${after ? sql`AND (last_name, id) > (${after[0]}, ${after[1]})` : empty}
-    ORDER BY last_name, id
+      ${after ? sql`AND (NOT active, last_name, id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
+    ORDER BY NOT active, last_name, id
     LIMIT ${limit + 1}`);
-  return buildPage(rows, limit, official => [official.lastName, official.id]);
+  return buildPage(rows, limit, official => [
+    !official.active,
+    official.lastName,
+    official.id,
+  ]);
 }

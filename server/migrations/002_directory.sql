@@ -32,7 +32,7 @@ CREATE TABLE officials (
   CONSTRAINT only_house_has_districts CHECK ((chamber = 'house') = (district IS NOT NULL))
 );
 CREATE INDEX officials_by_state ON officials (state) WHERE active;
-CREATE INDEX officials_by_last_name ON officials (last_name, id);
+CREATE INDEX officials_by_last_name ON officials ((NOT active), last_name, id);
 
 CREATE TABLE district_offices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -65,6 +65,14 @@ test('contacts are normalized when an official is added', async () => {
   });
 });
 
+test('deactivated officials follow the active ones, across pages', async () => {
+  await addOfficial({ active: false }).expect(201);
+  const { body } = await admin.get('/v1/admin/officials?limit=4');
+  expect(
+    await searchLastNames({ cursor: body.nextCursor }, '/v1/admin/officials'),
+  ).toEqual(['Raman', 'Abbott']);
+});
+
 test('only admins find a deactivated official', async () => {
   const { body } = await addOfficial();
   await admin
