@@ -12,7 +12,7 @@ import App from '../../../src/App';
 import { openLink } from '../../../src/store/links';
 import { handleNotificationPress } from '../../../src/store/notificationPresses';
 import { createRuntime } from '../../../src/store/runtime';
-import { signIn } from '../../../src/store/session';
+import { signIn, signOut, tokenAtom } from '../../../src/store/session';
 import { createPreviewDevice } from './device';
 import ExternalApp from './ExternalApp';
 import NotificationShade from './NotificationShade';
@@ -31,7 +31,12 @@ runtime.device.notifications.subscribeToPresses(data =>
 );
 
 // The workbench calls this with a test login's address and emailed code.
-window.signInWithCode = credentials => signIn(runtime.store, credentials);
+window.signInWithCode = credentials => {
+  if (runtime.store.get(tokenAtom)) {
+    signOut(runtime.store);
+  }
+  return signIn(runtime.store, credentials);
+};
 
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
 createRoot(document.getElementById('system')).render(
