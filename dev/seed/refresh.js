@@ -36,7 +36,7 @@ async function reschedulePastEvents(transaction, now) {
 /** Moves the generated users' activity forward, so that the latest is at `now`. */
 async function shiftActivity(transaction, now) {
   const { latestTime } = await transaction.queryOne(sql`
-    SELECT max(created_at) AS latest_time FROM completions
+    SELECT max(greatest(created_at, friends_shown_at, public_shown_at)) AS latest_time FROM completions
     WHERE participant_id IN (${SEEDED_PARTICIPANT_IDS})`);
   if (latestTime === null) {
     return;
