@@ -35,7 +35,7 @@ function parseDomains(texts, refinement) {
   if (invalidText) {
     refinement.addIssue({
       code: 'custom',
-      message: `“${invalidText}” isn’t a domain. Write it like example.org.`,
+      message: `“${invalidText}” isn't a domain. Write it like example.org.`,
     });
   }
   return [...new Set(texts.map(parseDomain))].sort();

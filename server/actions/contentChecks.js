@@ -56,7 +56,7 @@ function hasStrayBrace(template) {
 function findTemplateError(template) {
   const [unknownPlaceholder] = findUnknownPlaceholders(template);
   if (unknownPlaceholder) {
-    return `${unknownPlaceholder} isn’t a placeholder. You can use ${formatList(PLACEHOLDERS)}.`;
+    return `${unknownPlaceholder} isn't a placeholder. You can use ${formatList(PLACEHOLDERS)}.`;
   }
   if (hasStrayBrace(template)) {
     return 'There is an extra or missing brace. Write placeholders like {name}.';
@@ -67,7 +67,7 @@ function findTemplateError(template) {
 function findPlainTextError(text) {
   const placeholder = PLACEHOLDERS.find(candidate => text.includes(candidate));
   return placeholder
-    ? `${placeholder} isn’t filled in here. Placeholders work in scripts, letters and tweets.`
+    ? `${placeholder} isn't filled in here. Placeholders work in scripts, letters and tweets.`
     : null;
 }
 

@@ -29,13 +29,13 @@ async function requireFixedFieldsUnchanged(transaction, action, editedAction) {
   const errors = {};
   for (const field of FIELDS_FIXED_BY_PUBLISHING.filter(isChanged)) {
     errors[field] =
-      'This can’t change after publishing. Duplicate the action instead.';
+      "This can't change after publishing. Duplicate the action instead.";
   }
   if (
     isChanged('petitionText') &&
     (await hasSignatures(transaction, action.id))
   ) {
-    errors.petitionText = 'People have signed this text, so it can’t change.';
+    errors.petitionText = "People have signed this text, so it can't change.";
   }
   requireNoFieldErrors(errors);
 }

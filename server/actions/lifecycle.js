@@ -67,7 +67,7 @@ export function closeAction(context, userId, actionId) {
     requireNotRemoved(action);
     if (action.state === 'draft') {
       throw new ApiError('conflict', {
-        message: 'A draft can’t be closed. Publish or delete it.',
+        message: "A draft can't be closed. Publish or delete it.",
       });
     }
     await transaction.query(

@@ -13,7 +13,7 @@ function findMethodsError({ settings }, { methods }) {
     return 'Choose at least one way to act.';
   }
   if (settings.faxAddress === null && methods.every(name => name === 'fax')) {
-    return 'Faxing isn’t set up on Townbell yet. Add another way to act.';
+    return "Faxing isn't set up on Townbell yet. Add another way to act.";
   }
   return null;
 }
@@ -57,7 +57,7 @@ async function findDonationError({ database }, action) {
   }
   return isAllowedDonationUrl(action.donateUrl, domains)
     ? null
-    : `This page isn’t on an approved donation domain. Yours: ${formatList(domains)}.`;
+    : `This page isn't on an approved donation domain. Yours: ${formatList(domains)}.`;
 }
 
 function findDeadlineError({ clock }, { deadline }) {

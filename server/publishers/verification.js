@@ -31,7 +31,7 @@ export function verifyApplication(database, publisherId) {
     }
     if (!applicant || applicant.suspendedAt) {
       throw new ApiError('conflict', {
-        message: 'The applicant’s account is no longer active.',
+        message: "The applicant's account is no longer active.",
       });
     }
     await transaction.query(sql`

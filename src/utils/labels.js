@@ -31,5 +31,5 @@ export const VISIBILITY_LABELS = {
 
 export const PUBLISHER_TYPE_LABELS = {
   organization: 'Organization',
-  official: 'Official’s office',
+  official: "Official's office",
 };

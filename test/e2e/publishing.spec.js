@@ -121,7 +121,7 @@ test('correcting a field after a failed check keeps one draft', async ({
   const page = await startAction(openPhone, 'Call');
   await fillField(page, 'Call script', 'Hello, {senator}.');
   await pressButton(page, 'Review and publish');
-  await expect(findText(page, '{senator} isn’t a placeholder')).toBeVisible();
+  await expect(findText(page, "{senator} isn't a placeholder")).toBeVisible();
 
   await fillField(page, 'Call script', 'Hello, {official}.');
   await pressButton(page, 'Review and publish');

@@ -81,7 +81,7 @@ describe('without a fax gateway', () => {
   test('fax as the only method blocks publishing', async () => {
     const { error } = await publishWithMethods(['fax']);
 
-    expect(error.fields.methods).toContain('Faxing isn’t set up');
+    expect(error.fields.methods).toContain("Faxing isn't set up");
   });
 
   test('fax beside another method publishes as unavailable', async () => {
