@@ -12,6 +12,7 @@ import {
   requirePhase,
 } from './eventRows.js';
 import { getEventView } from './eventViews.js';
+import { notifyOfEventChange } from './notices.js';
 import { promoteWaitlist } from './seats.js';
 import { resolveInstant, resolveTimeZone } from './timeZones.js';
 
@@ -98,6 +99,7 @@ export function updateEvent(context, userId, eventId, changes) {
       WHERE id = ${eventId}
       RETURNING ${EVENT_COLUMNS}`);
     if (event.status === 'published') {
+      await notifyOfEventChange(context, transaction, event, updatedEvent);
       await promoteWaitlist(context, transaction, updatedEvent);
       announceEventChange(context, transaction, eventId);
     }

@@ -1,8 +1,6 @@
 import { isEventOpen } from '@townbell/common/events.js';
-import { buildEventLink } from '@townbell/common/links.js';
 
 import { sql } from '../platform/database.js';
-import { notifyUsers } from '../push/notifications.js';
 import { requireFutureEnd } from './editing.js';
 import {
   announceEventChange,
@@ -11,22 +9,13 @@ import {
   requirePhase,
 } from './eventRows.js';
 import { getEventView } from './eventViews.js';
+import { notifyRespondents } from './notices.js';
 
 async function setEventStatus(context, transaction, eventId, status) {
   await transaction.query(
     sql`UPDATE events SET status = ${status} WHERE id = ${eventId}`,
   );
   announceEventChange(context, transaction, eventId);
-}
-
-async function notifyRespondents(context, transaction, eventId, notice) {
-  const rsvps = await transaction.query(sql`
-    SELECT user_id FROM rsvps WHERE event_id = ${eventId} AND status <> 'cancelled'`);
-  await notifyUsers(context, transaction, {
-    ...notice,
-    userIds: rsvps.map(rsvp => rsvp.userId),
-    url: buildEventLink(eventId),
-  });
 }
 
 /** Publishing a published event changes nothing. */
