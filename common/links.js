@@ -7,6 +7,10 @@ export function buildActionLink(actionId) {
   return `${LINK_PREFIX}actions/${actionId}`;
 }
 
+export function buildConsoleLink(publisherId) {
+  return `${LINK_PREFIX}console/${publisherId}`;
+}
+
 export function buildEventLink(eventId) {
   return `${LINK_PREFIX}events/${eventId}`;
 }

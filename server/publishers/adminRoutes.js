@@ -1,5 +1,4 @@
 import {
-  declineSchema,
   domainApprovalSchema,
   newEditorSchema,
 } from '@townbell/common/schemas/publishers.js';
@@ -8,12 +7,7 @@ import { parsePageQuery } from '../platform/paging.js';
 import { parseId, parseInput } from '../platform/validation.js';
 import { addEditor, removeEditor } from './editorRoster.js';
 import { getPublisherForAdmin, listReviewQueue } from './reviewQueue.js';
-import {
-  approveDomains,
-  declineApplication,
-  declineDomainRequest,
-  verifyApplication,
-} from './verification.js';
+import { approveDomains, declineDomainRequest } from './verification.js';
 
 export function registerAdminRoutes(router, context) {
   const { database } = context;
@@ -30,17 +24,6 @@ export function registerAdminRoutes(router, context) {
   });
 
   router.get('/v1/admin/publishers/:id', sendPublisher);
-
-  router.post('/v1/admin/publishers/:id/verify', async (request, response) => {
-    await verifyApplication(database, parseId(request.params.id));
-    await sendPublisher(request, response);
-  });
-
-  router.post('/v1/admin/publishers/:id/decline', async (request, response) => {
-    const { reason } = parseInput(declineSchema, request.body);
-    await declineApplication(context, parseId(request.params.id), reason);
-    await sendPublisher(request, response);
-  });
 
   router.put('/v1/admin/publishers/:id/domains', async (request, response) => {
     const { domains } = parseInput(domainApprovalSchema, request.body);

@@ -2,56 +2,66 @@ import { sql } from '../platform/database.js';
 import { ApiError, requireFound } from '../platform/errors.js';
 import { insertEditor } from './editorRoster.js';
 
-function lockApplicant(transaction, publisherId) {
-  return transaction.queryOne(sql`
+async function lockApplication(transaction, publisherId) {
+  // User before publisher: the lock order of follows and account deletion.
+  const applicant = await transaction.queryOne(sql`
     SELECT id, suspended_at FROM users
     WHERE id = (SELECT applicant_id FROM publishers WHERE id = ${publisherId})
     FOR NO KEY UPDATE`);
+  const application = await transaction.queryOne(sql`
+    SELECT id, name, applicant_id, verified, declined_at
+    FROM publishers WHERE id = ${publisherId} FOR NO KEY UPDATE`);
+  return { applicant, application: requireFound(application) };
 }
 
-async function lockPublisher(transaction, publisherId) {
-  const publisher = await transaction.queryOne(sql`
-    SELECT verified, declined_at FROM publishers WHERE id = ${publisherId} FOR NO KEY UPDATE`);
-  return requireFound(publisher);
+/**
+ * Verifies the publisher and makes its applicant an editor. Returns the
+ * application as it was, or null if it was already verified.
+ */
+export async function markVerified(transaction, publisherId) {
+  const { applicant, application } = await lockApplication(
+    transaction,
+    publisherId,
+  );
+  if (application.verified) {
+    return null;
+  }
+  if (application.declinedAt) {
+    throw new ApiError('conflict', {
+      message: 'This application has already been declined.',
+    });
+  }
+  if (!applicant || applicant.suspendedAt) {
+    throw new ApiError('conflict', {
+      message: "The applicant's account is no longer active.",
+    });
+  }
+  await transaction.query(sql`
+    UPDATE publishers SET verified = true, applicant_id = NULL WHERE id = ${publisherId}`);
+  await insertEditor(transaction, publisherId, applicant.id);
+  return application;
 }
 
-/** Verifies the publisher and makes its applicant an editor. Idempotent. */
-export function verifyApplication(database, publisherId) {
-  return database.runTransaction(async transaction => {
-    // User before publisher: the lock order of follows and account deletion.
-    const applicant = await lockApplicant(transaction, publisherId);
-    const publisher = await lockPublisher(transaction, publisherId);
-    if (publisher.verified) {
-      return;
-    }
-    if (publisher.declinedAt) {
-      throw new ApiError('conflict', {
-        message: 'This application has already been declined.',
-      });
-    }
-    if (!applicant || applicant.suspendedAt) {
-      throw new ApiError('conflict', {
-        message: "The applicant's account is no longer active.",
-      });
-    }
-    await transaction.query(sql`
-      UPDATE publishers SET verified = true, applicant_id = NULL WHERE id = ${publisherId}`);
-    await insertEditor(transaction, publisherId, applicant.id);
-  });
-}
-
-export function declineApplication({ database, clock }, publisherId, reason) {
-  return database.runTransaction(async transaction => {
-    const publisher = await lockPublisher(transaction, publisherId);
-    if (publisher.verified) {
-      throw new ApiError('conflict', {
-        message: 'This publisher has already been verified.',
-      });
-    }
-    await transaction.query(sql`
-      UPDATE publishers SET declined_at = ${clock.now()}, decline_reason = ${reason}
-      WHERE id = ${publisherId}`);
-  });
+/** Returns the application as it was, or null if it was already declined. */
+export async function markDeclined(
+  { clock },
+  transaction,
+  publisherId,
+  reason,
+) {
+  const { application } = await lockApplication(transaction, publisherId);
+  if (application.declinedAt) {
+    return null;
+  }
+  if (application.verified) {
+    throw new ApiError('conflict', {
+      message: 'This publisher has already been verified.',
+    });
+  }
+  await transaction.query(sql`
+    UPDATE publishers SET declined_at = ${clock.now()}, decline_reason = ${reason}
+    WHERE id = ${publisherId}`);
+  return application;
 }
 
 /**

@@ -63,7 +63,7 @@ export function invalidateEvents(queryClient) {
   return queryClient.invalidateQueries({ queryKey: ['events'] });
 }
 
-/** Shows a promotion or a cancellation on open screens when its notice arrives. */
+/** Shows a promotion, a change or a cancellation on open screens when its notice arrives. */
 export function startEventNoticeListener({ queryClient, realtime }) {
   return [
     realtime.on(SERVER_EVENTS.pushNew, ({ data }) => {

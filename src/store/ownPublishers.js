@@ -1,4 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { buildConsoleLink } from '@townbell/common/links.js';
+import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 import { useAtom, useStore } from 'jotai';
 
 import { fetchMe } from '../api/me';
@@ -10,6 +12,8 @@ import {
 } from '../api/publishers';
 import { usePagedQuery } from './pagedQuery';
 import { createUserAtom, userAtom } from './session';
+
+const CONSOLE_LINK_PREFIX = buildConsoleLink('');
 
 const selectedPublisherIdAtom = createUserAtom('selectedPublisherId', null);
 
@@ -56,4 +60,15 @@ export function useDeleteApplication() {
 
 export function useUpdatePublisher(publisherId) {
   return usePublisherMutation(changes => patchPublisher(publisherId, changes));
+}
+
+/** Shows the decision on an application in an open console when its notice arrives. */
+export function startDecisionNoticeListener({ queryClient, realtime }) {
+  return [
+    realtime.on(SERVER_EVENTS.pushNew, ({ data }) => {
+      if (data.url.startsWith(CONSOLE_LINK_PREFIX)) {
+        queryClient.invalidateQueries({ queryKey: ['publishers'] });
+      }
+    }),
+  ];
 }

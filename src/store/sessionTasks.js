@@ -13,6 +13,7 @@ import { startPromptCleanup } from './promptCleanup';
 import { startPushReceiver } from './pushReceiver';
 import { startLetterListener } from './letters';
 import { startMyOfficialsSync } from './officials';
+import { startDecisionNoticeListener } from './ownPublishers';
 import { startReachabilityMonitor } from './reachability';
 import { startSocketManager } from './socketManager';
 import { startSubscriptionSender } from './subscriptions';
@@ -34,6 +35,7 @@ export const SESSION_TASKS = [
   startCompletionSync,
   startContactRecovery,
   startCounterListener,
+  startDecisionNoticeListener,
   startEventNoticeListener,
   startFriendsListener,
   startLetterListener,

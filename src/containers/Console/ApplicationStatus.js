@@ -44,7 +44,7 @@ const ApplicationStatus = ({ application }) => {
         <EmptyState
           icon="clock-outline"
           title="Waiting for an admin"
-          message={`You applied on ${formatDate(application.createdAt)}. Once you're verified, you can publish from here.`}>
+          message={`You applied on ${formatDate(application.createdAt)}. We'll notify you of the decision.`}>
           <DeleteButton application={application} />
         </EmptyState>
       ) : (

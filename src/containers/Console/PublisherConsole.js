@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import Button from '../../components/Button';
 import OverflowMenu from '../../components/OverflowMenu';
@@ -55,12 +55,19 @@ function listMenuItems(navigation, publisher) {
   return publisher.verified ? [...profileItems, applyItem] : [applyItem];
 }
 
-const PublisherConsole = ({ navigation }) => {
+const PublisherConsole = ({ navigation, route }) => {
+  const linkedId = route.params?.publisherId;
   const query = useOwnPublishers();
   const [selectedId, setSelectedId] = useSelectedPublisherId();
   const [tabValue, setTabValue] = useState('actions');
   const publishers = query.data;
   useRefetchOnFocus(query.refetch);
+
+  useEffect(() => {
+    if (linkedId) {
+      setSelectedId(linkedId);
+    }
+  }, [linkedId, setSelectedId]);
 
   if (!publishers) {
     return (

@@ -5,7 +5,11 @@ import PublishConfirmation from './PublishConfirmation';
 import PublisherConsole from './PublisherConsole';
 
 export default [
-  { name: 'PublisherConsole', component: PublisherConsole, path: 'console' },
+  {
+    name: 'PublisherConsole',
+    component: PublisherConsole,
+    path: 'console/:publisherId',
+  },
   { name: 'PublisherApplication', component: ApplicationForm },
   { name: 'PublisherProfileForm', component: ProfileForm },
   { name: 'ActionEditor', component: ActionEditor },
