@@ -6,6 +6,7 @@ import Section from '../../components/Section';
 import { useUser } from '../../store/session';
 import NotificationsOffRow from '../Notifications/NotificationsOffRow';
 import DefaultVisibilityRow from './DefaultVisibilityRow';
+import HistorySummary from './HistorySummary';
 import ProfileSummary from './ProfileSummary';
 import SignOutRow from './SignOutRow';
 
@@ -24,8 +25,8 @@ const Me = ({ navigation }) => {
       <ScrollContent>
         <ProfileSummary user={user} />
         <NotificationsOffRow />
+        <HistorySummary />
         <Card hasRows>
-          {renderLink('History', 'history', 'History')}
           {renderLink('My officials', 'bank-outline', 'MyOfficials')}
           {renderLink('Name and address', 'home-outline', 'Address')}
         </Card>
