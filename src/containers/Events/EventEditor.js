@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { eventContentSchema } from '@townbell/common/schemas/events.js';
+import { useState } from 'react';
 
 import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useEventSaveMutation } from '../../store/eventMutations';
 import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { useToast } from '../../store/toast';
+import { pickChangedFields } from '../../utils/changes';
 import LocationFields from './LocationFields';
 import ScheduleFields from './ScheduleFields';
 import { getDefaultTimeZone } from './timeZones';
@@ -30,12 +33,27 @@ function buildDefaultValues(event, user) {
   };
 }
 
+function pickEventChanges(content, event) {
+  const changes = pickChangedFields(content, {
+    ...event,
+    startsAt: event.localStartsAt,
+    endsAt: event.localEndsAt,
+  });
+  // In another time zone, unchanged wall-clock times are new instants.
+  return changes.timeZone
+    ? { ...changes, startsAt: content.startsAt, endsAt: content.endsAt }
+    : changes;
+}
+
 /** Edits `event`, or without one a new draft of `publisherId`. */
 const EventEditor = ({ event, publisherId }) => {
   const navigation = useNavigation();
   const user = useUser();
   const isOffline = useIsOffline();
   const showToast = useToast();
+  // `event` can be refetched while the form keeps its first values.
+  const [initialEvent] = useState(event);
+  const isPublished = event?.status === 'published';
   const { mutateAsync: saveEvent } = useEventSaveMutation({
     eventId: event?.id,
     publisherId,
@@ -44,7 +62,9 @@ const EventEditor = ({ event, publisherId }) => {
     schema: eventContentSchema,
     defaultValues: buildDefaultValues(event, user),
     onSubmit: async content => {
-      const { id } = await saveEvent(content);
+      const { id } = await saveEvent(
+        event ? pickEventChanges(content, initialEvent) : content,
+      );
       showToast({ message: event ? 'Changes saved' : 'Draft saved' });
       navigation.popTo('Event', { eventId: id });
     },
@@ -59,7 +79,7 @@ const EventEditor = ({ event, publisherId }) => {
         disabled={isOffline}
         isLoading={formState.isSubmitting}
         onPress={submitForm}>
-        {event?.status === 'published' ? 'Save changes' : 'Save and preview'}
+        {isPublished ? 'Save changes' : 'Save and preview'}
       </Button>
     </>
   );
@@ -67,6 +87,9 @@ const EventEditor = ({ event, publisherId }) => {
   return (
     <Screen title={event ? 'Edit event' : 'New event'} footer={footer}>
       <ScrollContent>
+        {isPublished && (
+          <Notice message="If you change the time or place, everyone who RSVPed is notified." />
+        )}
         <TextField control={control} name="title" label="Title" />
         <ScheduleFields form={form} />
         <LocationFields form={form} />

@@ -5,8 +5,8 @@ import fc from 'fast-check';
 import {
   actionFormSchema,
   convertToFormValues,
-  pickChangedFields,
 } from '../../../src/containers/Console/formSchemas';
+import { pickChangedFields } from '../../../src/utils/changes';
 
 const DRAFT = {
   ...DEFAULT_ACTION_CONTENT,

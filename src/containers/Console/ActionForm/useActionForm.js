@@ -5,11 +5,8 @@ import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useCheckAction, useSaveAction } from '../../../store/editorActions';
 import { useToast } from '../../../store/toast';
-import {
-  actionFormSchema,
-  convertToFormValues,
-  pickChangedFields,
-} from '../formSchemas';
+import { pickChangedFields } from '../../../utils/changes';
+import { actionFormSchema, convertToFormValues } from '../formSchemas';
 
 /** `action` has no `id` until its first save. */
 export function useActionForm(action) {
