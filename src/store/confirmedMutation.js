@@ -2,8 +2,9 @@ import { useConfirmation } from './confirmation';
 import { useToast } from './toast';
 
 /**
- * Returns `confirmAndMutate({ question, variables, successMessage })`. It asks
- * `question`, runs `mutation` if confirmed, and shows the result in a toast.
+ * Returns `confirmAndMutate({ question?, variables, successMessage, onSuccess? })`.
+ * It runs `mutation` unless the user declines `question`, and shows the result in
+ * a toast. `onSuccess` receives the response if the caller is still mounted.
  */
 export function useConfirmedMutation(mutation) {
   const requestConfirmation = useConfirmation();
@@ -13,12 +14,13 @@ export function useConfirmedMutation(mutation) {
     question,
     variables,
     successMessage,
+    onSuccess,
   }) {
-    if (!(await requestConfirmation(question))) {
+    if (question && !(await requestConfirmation(question))) {
       return;
     }
     try {
-      await mutation.mutateAsync(variables);
+      await mutation.mutateAsync(variables, { onSuccess });
       showToast({ message: successMessage });
     } catch (error) {
       showToast({ message: error.message });

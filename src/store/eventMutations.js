@@ -52,12 +52,10 @@ export function useEventSaveMutation({ eventId, publisherId }) {
 /** The mutation's variable is "cancel", "delete", "duplicate" or "publish". */
 export function useEventOperationMutation(eventId) {
   const queryClient = useQueryClient();
-  const showToast = useToast();
   return useMutation({
     mutationFn: operation => REQUESTS_BY_OPERATION[operation](eventId),
     onSuccess: event => applyEditorChange(queryClient, event),
-    onError: error => {
-      showToast({ message: error.message });
+    onError: () => {
       invalidateEvents(queryClient);
     },
   });

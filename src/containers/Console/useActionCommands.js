@@ -6,7 +6,6 @@ import {
   useDeleteDraft,
   useDuplicateAction,
 } from '../../store/editorActions';
-import { useToast } from '../../store/toast';
 
 const COMMAND_NAMES_BY_STATE = {
   draft: ['edit', 'duplicate', 'delete'],
@@ -33,20 +32,17 @@ const DELETE_QUESTION = {
 /** Lists `{ title, icon, onPress }` for what an editor can do in `state`, most used first. */
 export function useActionCommands({ id: actionId, publisherId }, state) {
   const navigation = useNavigation();
-  const showToast = useToast();
-  const duplicateMutation = useDuplicateAction();
+  const createDuplicate = useConfirmedMutation(useDuplicateAction());
   const confirmAndClose = useConfirmedMutation(useCloseAction());
   const confirmAndDelete = useConfirmedMutation(useDeleteDraft());
 
   const openEditor = id =>
     navigation.navigate('ActionEditor', { publisherId, actionId: id });
   const duplicateAction = () =>
-    duplicateMutation.mutate(actionId, {
-      onSuccess(draft) {
-        openEditor(draft.id);
-        showToast({ message: 'Copied to a new draft' });
-      },
-      onError: error => showToast({ message: error.message }),
+    createDuplicate({
+      variables: actionId,
+      successMessage: 'Copied to a new draft',
+      onSuccess: draft => openEditor(draft.id),
     });
   const closeAction = () =>
     confirmAndClose({

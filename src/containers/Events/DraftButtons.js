@@ -1,10 +1,10 @@
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import { useIsOffline } from '../../store/reachability';
-import { useEditorActions } from './useEditorActions';
+import { useEventCommands } from './useEventCommands';
 
 const DraftButtons = ({ event }) => {
-  const { editEvent, publishEvent, isPending } = useEditorActions(event.id);
+  const { editEvent, publishEvent, isPending } = useEventCommands(event.id);
   const isOffline = useIsOffline();
   return (
     <ButtonRow>

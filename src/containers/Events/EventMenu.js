@@ -1,36 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 
 import OverflowMenu from '../../components/OverflowMenu';
-import { useEditorActions } from './useEditorActions';
+import { useEventCommands } from './useEventCommands';
 
-function listEditorItems(actions, phase) {
+function listEditorItems(commands, phase) {
   return [
     ['draft', 'published'].includes(phase) && {
       title: 'Edit',
       icon: 'pencil-outline',
-      onPress: actions.editEvent,
+      onPress: commands.editEvent,
     },
     {
       title: 'Duplicate',
       icon: 'content-copy',
-      onPress: actions.duplicateEvent,
+      onPress: commands.duplicateEvent,
     },
     phase === 'published' && {
       title: 'Cancel event',
       icon: 'calendar-remove-outline',
-      onPress: actions.cancelEvent,
+      onPress: commands.cancelEvent,
     },
     phase === 'draft' && {
       title: 'Delete draft',
       icon: 'delete-outline',
-      onPress: actions.deleteDraft,
+      onPress: commands.deleteDraft,
     },
   ].filter(Boolean);
 }
 
 const EventMenu = ({ event, phase }) => {
   const navigation = useNavigation();
-  const editorActions = useEditorActions(event.id);
+  const commands = useEventCommands(event.id);
   const reportItem = {
     title: 'Report',
     icon: 'flag-outline',
@@ -44,9 +44,7 @@ const EventMenu = ({ event, phase }) => {
 
   return (
     <OverflowMenu
-      items={
-        event.isEditor ? listEditorItems(editorActions, phase) : [reportItem]
-      }
+      items={event.isEditor ? listEditorItems(commands, phase) : [reportItem]}
     />
   );
 };
