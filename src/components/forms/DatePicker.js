@@ -28,6 +28,8 @@ const DatePicker = ({ title, value, onChange, onClose }) => {
       mode="single"
       label={title}
       saveLabel="Done"
+      // The text input reads an invalid date such as 02/31 as March 3.
+      allowEditing={false}
       date={initialDate}
       validRange={validRange}
       onDismiss={onClose}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { TimePickerModal } from 'react-native-paper-dates';
 
 import { formatDate, formatTime } from '../../utils/dates';
 import {
@@ -15,6 +14,7 @@ import IconButton from '../IconButton';
 import DatePicker from './DatePicker';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
+import TimePicker from './TimePicker';
 
 const DEFAULT_TIME = { hours: 17, minutes: 0 };
 
@@ -52,7 +52,6 @@ const DateTimeField = ({
   };
 
   const changeParts = changes => {
-    closePicker();
     const wallClock = joinWallClock({ ...parts, ...changes });
     changeValue(isWallClock ? wallClock : convertToInstant(wallClock));
   };
@@ -100,15 +99,11 @@ const DateTimeField = ({
         />
       )}
       {openPicker === 'time' && (
-        <TimePickerModal
-          visible
-          locale="en"
-          label={label}
-          confirmLabel="Done"
-          hours={parts.hours}
-          minutes={parts.minutes}
-          onDismiss={closePicker}
-          onConfirm={changeParts}
+        <TimePicker
+          title={`${label} time`}
+          value={parts}
+          onChange={changeParts}
+          onClose={closePicker}
         />
       )}
     </FieldFrame>
