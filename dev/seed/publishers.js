@@ -40,6 +40,7 @@ async function seedPublisher(
       verified: true,
       officialId: officialByKey[officialKey]?.id,
       followerCount: follows.length,
+      mutedCount: follows.filter(follow => !follow.notify).length,
       createdAt,
     },
   ]);

@@ -26,6 +26,8 @@ CREATE TABLE publishers (
   declined_at timestamptz,
   decline_reason text,
   follower_count integer NOT NULL DEFAULT 0 CHECK (follower_count >= 0),
+  -- Followers with notify off.
+  muted_count integer NOT NULL DEFAULT 0 CHECK (muted_count >= 0),
   created_at timestamptz NOT NULL,
   CONSTRAINT only_offices_link_officials CHECK (official_id IS NULL OR type = 'official'),
   CONSTRAINT only_applications_are_declined CHECK (declined_at IS NULL OR NOT verified)

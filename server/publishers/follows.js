@@ -6,13 +6,29 @@ import { ApiError, requireFound } from '../platform/errors.js';
 // For You reads an index range per followed publisher, so the count is bounded.
 export const MAX_FOLLOW_COUNT = 500;
 
+/** `countDelta` is 1 for an inserted `follow` and -1 for a deleted one. */
 async function recordFollowChange(context, transaction, follow, countDelta) {
+  const { userId, publisherId, notify } = follow;
   await transaction.query(sql`
-    UPDATE publishers SET follower_count = follower_count + ${countDelta}
-    WHERE id = ${follow.publisherId}`);
+    UPDATE publishers SET
+      follower_count = follower_count + ${countDelta},
+      muted_count = muted_count + ${notify ? 0 : countDelta}
+    WHERE id = ${publisherId}`);
   transaction.onCommit(() =>
-    context.announcer.announce(ANNOUNCEMENTS.followChanged, follow),
+    context.announcer.announce(ANNOUNCEMENTS.followChanged, {
+      userId,
+      publisherId,
+    }),
   );
+}
+
+async function changeNotify(transaction, userId, publisherId, notify) {
+  await transaction.query(sql`
+    UPDATE follows SET notify = ${notify}
+    WHERE user_id = ${userId} AND publisher_id = ${publisherId}`);
+  await transaction.query(sql`
+    UPDATE publishers SET muted_count = muted_count + ${notify ? -1 : 1}
+    WHERE id = ${publisherId}`);
 }
 
 async function requireFollowCapacity(transaction, userId) {
@@ -30,10 +46,11 @@ export function followPublisher(context, userId, publisherId, notify = null) {
   return context.database.runTransaction(async transaction => {
     await lockActiveUser(transaction, userId);
     const existingFollow = await transaction.queryOne(sql`
-      UPDATE follows SET notify = coalesce(${notify}, notify)
-      WHERE user_id = ${userId} AND publisher_id = ${publisherId}
-      RETURNING notify`);
+      SELECT notify FROM follows WHERE user_id = ${userId} AND publisher_id = ${publisherId}`);
     if (existingFollow) {
+      if (notify !== null && notify !== existingFollow.notify) {
+        await changeNotify(transaction, userId, publisherId, notify);
+      }
       return;
     }
 
@@ -42,7 +59,7 @@ export function followPublisher(context, userId, publisherId, notify = null) {
       INSERT INTO follows (user_id, publisher_id, notify, created_at)
       SELECT ${userId}, id, ${notify ?? true}, ${context.clock.now()}
       FROM publishers WHERE id = ${publisherId} AND verified
-      RETURNING user_id, publisher_id`);
+      RETURNING user_id, publisher_id, notify`);
     await recordFollowChange(context, transaction, requireFound(follow), 1);
   });
 }
@@ -51,7 +68,7 @@ export function followPublisher(context, userId, publisherId, notify = null) {
 export async function deleteFollow(context, transaction, userId, publisherId) {
   const follow = await transaction.queryOne(sql`
     DELETE FROM follows WHERE user_id = ${userId} AND publisher_id = ${publisherId}
-    RETURNING user_id, publisher_id`);
+    RETURNING user_id, publisher_id, notify`);
   if (follow) {
     await recordFollowChange(context, transaction, follow, -1);
   }

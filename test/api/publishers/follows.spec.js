@@ -92,28 +92,33 @@ test('a follow past MAX_FOLLOW_COUNT is refused', async () => {
   expect(body.error.message).toContain('Unfollow one first');
 });
 
-test('followerCount equals a recount after any concurrent follows and unfollows', async () => {
+test('the stored counts equal a recount after any concurrent follow changes', async () => {
   const users = await Promise.all([1, 2, 3, 4].map(() => createUser(server)));
   const requestArbitrary = fc.record({
     userIndex: fc.nat(users.length - 1),
     method: fc.constantFrom('put', 'delete'),
+    notify: fc.constantFrom(true, false, undefined),
   });
 
   const property = fc.asyncProperty(
     fc.array(requestArbitrary, { minLength: 4, maxLength: 12 }),
     async requests => {
       const responses = await Promise.all(
-        requests.map(({ userIndex, method }) =>
-          users[userIndex][method](followPath),
+        requests.map(({ userIndex, method, notify }) =>
+          users[userIndex][method](followPath, { notify }),
         ),
       );
 
       const follows = await server.database.query(
-        sql`SELECT FROM follows WHERE publisher_id = ${publisher.id}`,
+        sql`SELECT notify FROM follows WHERE publisher_id = ${publisher.id}`,
       );
-      const { body } = await user.get(`/v1/publishers/${publisher.id}`);
+      const counts = await server.database.queryOne(sql`
+        SELECT follower_count, muted_count FROM publishers WHERE id = ${publisher.id}`);
       expect(responses.every(response => response.ok)).toBe(true);
-      expect(body.followerCount).toBe(follows.length);
+      expect(counts).toEqual({
+        followerCount: follows.length,
+        mutedCount: follows.filter(follow => !follow.notify).length,
+      });
     },
   );
   await fc.assert(property, { numRuns: 15 });
