@@ -3,15 +3,24 @@ import axios from 'axios';
 
 import { TEST_LOGINS } from '../../testLogins';
 
+async function waitForPhoneWindow(phoneId) {
+  const frame = document.getElementById(`phone-${phoneId}`);
+  if (!frame.contentWindow.signInWithCode) {
+    await new Promise(resolve =>
+      frame.addEventListener('load', resolve, { once: true }),
+    );
+  }
+  return frame.contentWindow;
+}
+
 async function signInOnPhone({ email, phoneId }) {
+  const phoneWindow = await waitForPhoneWindow(phoneId);
   await axios.post('/v1/auth/code', { email });
   const { data: mailbox } = await axios.get('/mailbox');
   const { code } = mailbox.messages.find(
     message => message.code && message.recipient === email,
   );
-  await document
-    .getElementById(`phone-${phoneId}`)
-    .contentWindow.signInWithCode({ email, code });
+  await phoneWindow.signInWithCode({ email, code });
 }
 
 const TestLogins = ({ phoneIds }) => {
