@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { transformWithOxc } from 'vite';
+import { createLogger, transformWithOxc } from 'vite';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('./preview/', import.meta.url));
 const CACHE_DIRECTORY = fileURLToPath(
@@ -11,6 +11,7 @@ const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
 // React Native code, ours and these libraries', has JSX in .js files.
 const JSX_FILE_PATTERN =
   /^(?!.*(node_modules|vite-cache)).*\.js$|react-native-reanimated.*\.js$/;
+const DISCONNECT_CODES = ['ECONNRESET', 'EPIPE'];
 
 const jsxPlugin = {
   name: 'jsx-in-js',
@@ -20,6 +21,18 @@ const jsxPlugin = {
     handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
   },
 };
+
+// Closing a browser resets its proxied sockets, which Vite logs with a stack trace.
+function createErrorLogger() {
+  const logger = createLogger('error');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!DISCONNECT_CODES.includes(options?.error?.code)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
 
 /** Sends API and socket traffic to `apiUrl`, so the browser needs no CORS. */
 export function createApiProxy(apiUrl) {
@@ -33,6 +46,7 @@ export function createViteConfig({ isDevelopment, plugins = [] }) {
     cacheDir: CACHE_DIRECTORY,
     appType: 'mpa',
     logLevel: 'error',
+    customLogger: createErrorLogger(),
     plugins: [jsxPlugin, ...plugins],
     define: { global: 'globalThis', __DEV__: String(isDevelopment) },
     resolve: {
