@@ -22,6 +22,13 @@ export function createDatabase(options) {
   };
 }
 
+function describeConnectFailure(error) {
+  // This is how pg reports that the server asked for a password and it had none.
+  return error.message.includes('client password must be')
+    ? 'the server requires a password, and DATABASE_URL has none'
+    : error.message || error.code;
+}
+
 /** Runs `callback` with one pg client; a failed connect is an OperatorError. */
 export async function withClient(databaseUrl, callback) {
   let client;
@@ -33,7 +40,7 @@ export async function withClient(databaseUrl, callback) {
     await client.connect();
   } catch (error) {
     throw new OperatorError(
-      `Cannot connect to PostgreSQL: ${error.message || error.code}.\n` +
+      `Cannot connect to PostgreSQL: ${describeConnectFailure(error)}.\n` +
         'Start it, or set DATABASE_URL=postgres://user:password@host:5432/database.',
     );
   }
