@@ -7,6 +7,8 @@ import { createUser } from '../support/fixtures/users.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+const LETTER_COUNT = 6;
+
 const sendResolvers = [];
 const server = setUpTestServer({
   messageSender: {
@@ -35,7 +37,8 @@ test('a job pool that fails to delete a finished job is replaced, and no letter 
   const action = await createAction(server, await createPublisher(server));
   const user = await createUser(server);
   await postLetter(user, action, officials).expect(201);
-  await waitUntil(() => sendResolvers.length === officials.length);
+  await postLetter(user, action, officials, { method: 'fax' }).expect(201);
+  await waitUntil(() => sendResolvers.length === LETTER_COUNT);
 
   await withClient(server.databaseUrl, async client => {
     // Never committed: it only holds the row locks of the jobs.
@@ -44,11 +47,13 @@ test('a job pool that fails to delete a finished job is replaced, and no letter 
     sendResolvers[0]();
     await terminateBlockedJobStatement();
   });
-  // A successful deletion during the shutdown is what leaves the pool's promise pending.
-  sendResolvers[1]();
-  await waitUntil(async () => (await countJobs()) < officials.length);
-  sendResolvers[2]();
+  // Successful deletions during the shutdown leave the pool's promise pending.
+  for (const resolveSend of sendResolvers.slice(1)) {
+    const jobCount = await countJobs();
+    resolveSend();
+    await waitUntil(async () => (await countJobs()) < jobCount);
+  }
   await server.waitForJobs();
 
-  expect(sendResolvers).toHaveLength(officials.length);
+  expect(sendResolvers).toHaveLength(LETTER_COUNT);
 });

@@ -1,7 +1,12 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 
+import { readDirectoryFiles } from '../../../server/directory/import/files.js';
 import { OperatorError } from '../../../server/platform/errors.js';
 import { readFixture } from '../../support/directoryFiles.js';
 import { importTexts } from '../../support/directoryImport.js';
@@ -26,6 +31,18 @@ async function findUnexpectedError(contents) {
     return error instanceof OperatorError ? null : error;
   }
 }
+
+test('a file over 32 MB is refused', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'townbell-'));
+  const path = join(directory, 'zips.csv');
+  await writeFile(path, Buffer.alloc(32 * 2 ** 20 + 1));
+
+  const result = readDirectoryFiles([path]).finally(() =>
+    rm(directory, { recursive: true }),
+  );
+
+  await expect(result).rejects.toThrow('larger than the limit of 32 MB');
+});
 
 describe.each([
   ['members.csv', ','],
