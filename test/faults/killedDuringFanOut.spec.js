@@ -42,7 +42,7 @@ function waitForBlockedUpdate() {
     database.queryOne(sql`
       SELECT FROM pg_stat_activity
       WHERE datname = current_database() AND wait_event_type = 'Lock'
-        AND query LIKE 'UPDATE push_messages%'`),
+        AND query LIKE '%UPDATE push_messages%'`),
   );
 }
 
