@@ -37,13 +37,8 @@ export async function prepareRecipientQuery(transaction, publisherId, now) {
 /** `notifiedCount` is an SQL expression, which may use the other two counts. */
 function readAudience(database, publisherId, notifiedCount) {
   return database.queryOne(sql`
-    WITH followers AS MATERIALIZED (
-      SELECT follower_count,
-        (SELECT count(*) FROM follows WHERE publisher_id = ${publisherId} AND NOT notify)
-          AS muted_count
-      FROM publishers WHERE id = ${publisherId}
-    )
-    SELECT follower_count, muted_count, ${notifiedCount} AS notified_count FROM followers`);
+    SELECT follower_count, muted_count, ${notifiedCount} AS notified_count
+    FROM publishers WHERE id = ${publisherId}`);
 }
 
 async function countAudience(database, publisherId, now) {
