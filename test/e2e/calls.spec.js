@@ -1,3 +1,4 @@
+import { publishAndSend } from '../support/fixtures/push.js';
 import { createUser } from '../support/fixtures/users.js';
 import {
   answerOnReturn,
@@ -77,6 +78,18 @@ test('a card is 2 taps from the dialer, and 5 from three logged calls', async ({
       'call Raman no_answer friends',
     ]);
   expect(await readTapCount()).toBe(5);
+});
+
+test('a push is 2 taps from the dialer', async ({ server, openAction }) => {
+  const { page, publisher } = await openAction({ startsOnFeed: true });
+  const action = await publishAndSend(server, publisher);
+
+  await findNotification(page, action.title).click();
+  await pressButton(page, 'Call all 3');
+
+  await expect(findExternalApp(page, 'Dialer')).toContainText(
+    'tel:+12025550176',
+  );
 });
 
 test('the question and the sequence survive the app being killed', async ({
