@@ -21,7 +21,7 @@ import OfficeFields from './OfficeFields';
 import {
   buildFormValues,
   formSchema,
-  pickChangedFields,
+  pickOfficialChanges,
 } from './officialFormValues';
 import SeatFields from './SeatFields';
 
@@ -71,7 +71,7 @@ const EditOfficial = ({ navigation, route }) => {
         return;
       }
       const savedOfficial = await officialMutation.mutateAsync(
-        official ? pickChangedFields(official, fields) : fields,
+        official ? pickOfficialChanges(official, fields) : fields,
       );
       navigation.goBack();
       showToast({ message: `Saved ${formatOfficialName(savedOfficial)}` });

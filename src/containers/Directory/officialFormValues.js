@@ -2,6 +2,8 @@ import { formatPhoneNumber } from '@townbell/common/officials.js';
 import { officialSchema } from '@townbell/common/schemas/officials.js';
 import { z } from 'zod';
 
+import { pickChangedFields } from '../../utils/changes';
+
 const TEXT_FIELDS = [
   'name',
   'lastName',
@@ -57,12 +59,7 @@ export function buildFormValues(storedOfficial) {
 }
 
 /** Sending only these keeps a save from undoing a concurrent import or edit. */
-export function pickChangedFields(official, fields) {
+export function pickOfficialChanges(official, fields) {
   const storedFields = officialSchema.safeParse(official).data ?? {};
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(storedFields[name]),
-    ),
-  );
+  return pickChangedFields(fields, storedFields);
 }

@@ -1,7 +1,7 @@
 import {
   buildFormValues,
   formSchema,
-  pickChangedFields,
+  pickOfficialChanges,
 } from '../../../src/containers/Directory/officialFormValues';
 
 const OFFICIAL = {
@@ -30,5 +30,5 @@ test.each([
   [{ chamber: 'senate' }, { chamber: 'senate', district: null }],
 ])('editing %j sends %j', (edits, expectedChanges) => {
   const fields = formSchema.parse({ ...buildFormValues(OFFICIAL), ...edits });
-  expect(pickChangedFields(OFFICIAL, fields)).toEqual(expectedChanges);
+  expect(pickOfficialChanges(OFFICIAL, fields)).toEqual(expectedChanges);
 });
