@@ -5,7 +5,7 @@ import BrowserView from './BrowserView';
 import { openUrl, subscribeToLinks } from './links';
 import { configureNetworkCheck, subscribeToNetwork } from './network';
 import { notifications } from './notifications';
-import { copyText, shareText } from './sharing';
+import { copyText, shareCsvFile, shareText } from './sharing';
 
 /** Builds the device service: everything that the app asks of the phone. */
 export function createDevice(apiUrl) {
@@ -17,6 +17,7 @@ export function createDevice(apiUrl) {
     hideSplash: () => BootSplash.hide({ fade: true }),
     notifications,
     openUrl,
+    shareCsvFile,
     shareText,
     subscribeToAppState,
     subscribeToLinks,

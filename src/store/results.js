@@ -22,13 +22,13 @@ export function useResults(actionId, { isFocused }) {
   });
 }
 
-export function useResultsExport({ actionId, title }) {
-  const { shareText } = useDevice();
+export function useResultsExport(actionId) {
+  const { shareCsvFile } = useDevice();
   return useMutation({
     mutationFn: async () =>
-      shareText({
-        title: `Results: ${title}`,
-        message: await fetchResultsCsv(actionId),
+      shareCsvFile({
+        filename: 'townbell-results.csv',
+        csv: await fetchResultsCsv(actionId),
       }),
   });
 }

@@ -23,6 +23,10 @@ function describeExternalApp(url) {
   return { name: 'Browser', text: url };
 }
 
+async function showShareSheet(text) {
+  systemStore.set(externalAppAtom, { name: 'Share sheet', text });
+}
+
 // A link arrives as the page's hash: phone.html#townbell://actions/<id>.
 function subscribeToLinks(listener) {
   function deliverLink() {
@@ -50,8 +54,8 @@ export function createPreviewDevice() {
     notifications: previewNotifications,
     openUrl: async url =>
       systemStore.set(externalAppAtom, describeExternalApp(url)),
-    shareText: async ({ message }) =>
-      systemStore.set(externalAppAtom, { name: 'Share sheet', text: message }),
+    shareCsvFile: ({ filename, csv }) => showShareSheet(`${filename}\n${csv}`),
+    shareText: ({ message }) => showShareSheet(message),
     subscribeToAppState: listener =>
       systemStore.sub(appStateAtom, () => listener(getAppState())),
     subscribeToLinks,

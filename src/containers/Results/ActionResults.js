@@ -15,8 +15,8 @@ import PushFunnel from '../Notifications/PushFunnel';
 import OfficialResults from './OfficialResults';
 import ResultsSummary from './ResultsSummary';
 
-const ExportButton = ({ results }) => {
-  const csvExport = useResultsExport(results);
+const ExportButton = ({ actionId }) => {
+  const csvExport = useResultsExport(actionId);
   const isOffline = useIsOffline();
   return (
     <>
@@ -51,7 +51,7 @@ const ActionResults = ({ route }) => {
     CONTACT_METHODS.includes(method),
   );
   return (
-    <Screen title="Results" footer={<ExportButton results={results} />}>
+    <Screen title="Results" footer={<ExportButton actionId={actionId} />}>
       <ScrollContent>
         <Text variant="titleLarge">{results.title}</Text>
         <ResultsSummary

@@ -36,6 +36,7 @@ export function createTestDevice() {
     hideSplash: jest.fn(),
     notifications: createTestNotifications(),
     openUrl: jest.fn().mockResolvedValue(),
+    shareCsvFile: jest.fn().mockResolvedValue(),
     shareText: jest.fn().mockResolvedValue(),
     subscribeToAppState: createSubscriber('appState'),
     subscribeToNetwork: createSubscriber('network'),

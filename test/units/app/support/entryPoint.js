@@ -24,6 +24,7 @@ jest.mock('react-native-keychain', () => ({
   getGenericPassword: jest.fn().mockResolvedValue(false),
   setGenericPassword: jest.fn(),
 }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // The name that MainActivity.kt and AppDelegate.swift start.
