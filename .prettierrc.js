@@ -1,6 +1,7 @@
 module.exports = {
   arrowParens: 'avoid',
   bracketSameLine: true,
+  proseWrap: 'never',
   singleQuote: true,
   trailingComma: 'all',
 };
