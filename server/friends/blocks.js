@@ -41,6 +41,9 @@ export function blockUser(context, userId, blockedId) {
 
 export function unblockUser(context, userId, blockedId) {
   return context.database.runTransaction(async transaction => {
+    // The locks of lockUserPair, which would refuse a suspended `blockedId`.
+    await transaction.query(sql`
+      SELECT FROM users WHERE id IN (${userId}, ${blockedId}) ORDER BY id FOR NO KEY UPDATE`);
     const deletedRow = await transaction.queryOne(sql`
       DELETE FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${blockedId}
       RETURNING blocked_id`);

@@ -20,6 +20,34 @@ export function matchFriendship(userId, otherId) {
     OR (requester_id = ${otherId} AND addressee_id = ${userId}))`;
 }
 
+/** Selects the `id` of each accepted friend of `userId`. */
+export function selectFriendIds(userId) {
+  return sql`
+    SELECT addressee_id AS id FROM friendships
+    WHERE requester_id = ${userId} AND status = 'accepted'
+    UNION ALL
+    SELECT requester_id FROM friendships
+    WHERE addressee_id = ${userId} AND status = 'accepted'`;
+}
+
+/** Selects the `id` of each user who blocks, or is blocked by, `userId`. */
+export function selectBlockedIds(userId) {
+  return sql`
+    SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${userId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}`;
+}
+
+/**
+ * Returns `{ friendIds, blockedIds }`. While the caller holds lockActiveUser,
+ * nobody can become a friend of `userId` or be unblocked.
+ */
+export function findRelationships(transaction, userId) {
+  return transaction.queryOne(sql`
+    SELECT to_json(ARRAY(${selectFriendIds(userId)})) AS friend_ids,
+      to_json(ARRAY(${selectBlockedIds(userId)})) AS blocked_ids`);
+}
+
 /**
  * Like lockActiveUser, for both users; returns `{ user, otherUser }`. Rows are
  * locked in id order, so crossed requests run in turn and cannot deadlock.
