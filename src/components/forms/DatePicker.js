@@ -1,41 +1,49 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
-import {
-  DatePickerModal,
-  en,
-  registerTranslation,
-} from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+
+import Button from '../Button';
+import ModalScreen from '../ModalScreen';
 
 registerTranslation('en', en);
 
 /** Picks today or a later day, and passes its start to `onChange`. Open while mounted. */
 const DatePicker = ({ title, value, onChange, onClose }) => {
-  // The modal resets its selection whenever `date` is a new object.
-  const [initialDate] = useState(value);
+  const { colors } = useTheme();
+  const [date, setDate] = useState(value);
   const [validRange] = useState({ startDate: startOfDay(new Date()) });
 
-  const confirmDate = ({ date }) => {
+  const confirmDate = () => {
     onClose();
-    if (date) {
-      onChange(startOfDay(date));
-    }
+    onChange(startOfDay(date));
   };
 
   return (
-    <DatePickerModal
-      visible
-      locale="en"
-      mode="single"
-      label={title}
-      saveLabel="Done"
-      // The text input reads an invalid date such as 02/31 as March 3.
-      allowEditing={false}
-      date={initialDate}
-      validRange={validRange}
-      onDismiss={onClose}
-      onConfirm={confirmDate}
-    />
+    <ModalScreen
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button disabled={!date} onPress={confirmDate}>
+          Done
+        </Button>
+      }>
+      <View style={[styles.calendar, { backgroundColor: colors.surface }]}>
+        <Calendar
+          locale="en"
+          mode="single"
+          date={date}
+          validRange={validRange}
+          onChange={selection => setDate(selection.date)}
+        />
+      </View>
+    </ModalScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  calendar: { flex: 1 },
+});
 
 export default DatePicker;
