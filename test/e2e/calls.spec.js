@@ -48,7 +48,7 @@ test('acceptance 5: a call opens the dialer, and history shows the voicemail', a
   await openTab(page, 'Me');
   await pressButton(page, /history/i);
   await expect(
-    findButton(page, /Call to Sen. Dana Okafor, Voicemail/),
+    findButton(page, /Call to Sen. Dana Okafor.*Voicemail/),
   ).toBeVisible();
   await expect(findText(page, 'Waiting to sync')).toBeHidden();
 });

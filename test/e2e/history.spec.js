@@ -21,7 +21,7 @@ async function openHistoryWithOfflineCall(openPhone, { user, action }) {
   await openLink(page, HISTORY_LINK);
   await findButton(
     page,
-    /^Call to Sen. Dana Okafor, Waiting to sync/,
+    /^Call to Sen. Dana Okafor.*Waiting to sync/,
   ).waitFor();
   return page;
 }
@@ -74,7 +74,7 @@ test('"Try again" sends a failed letter', async ({
   await pressButton(page, 'Try again');
 
   await expect(
-    findButton(page, /^Email to Sen. Dana Okafor, Sent/),
+    findButton(page, /^Email to Sen. Dana Okafor.*Sent/),
   ).toBeVisible();
   expect(server.mailbox.messages).toHaveLength(1);
 });

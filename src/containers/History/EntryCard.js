@@ -24,7 +24,6 @@ const EntryCard = ({ entry, status, children }) => {
   return (
     <Card hasRows>
       <Row
-        aria-label={[title, status.name, description, time].join(', ')}
         icon={icon}
         title={title}
         description={description}
