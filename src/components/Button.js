@@ -3,6 +3,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE } from '../theme';
 import Icon from './Icon';
+import { useIsTextLarge } from './useIsTextLarge';
 
 function getButtonColors(colors, variant, isDisabled) {
   const { color, backgroundColor } = {
@@ -14,6 +15,7 @@ function getButtonColors(colors, variant, isDisabled) {
     danger: { color: colors.onError, backgroundColor: colors.error },
     text: { color: colors.primary },
     dangerText: { color: colors.error },
+    inverseText: { color: colors.inversePrimary },
   }[variant];
   return isDisabled
     ? {
@@ -30,10 +32,12 @@ const Button = ({
   icon,
   disabled = false,
   isLoading = false,
+  isCompact = false,
   style,
   ...props
 }) => {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { color, backgroundColor } = getButtonColors(colors, variant, disabled);
   return (
     <TouchableRipple
@@ -43,11 +47,13 @@ const Button = ({
       aria-busy={isLoading}
       style={[styles.button, { backgroundColor }, style]}
       {...props}>
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         {isLoading && (
           <ActivityIndicator size="small" color={color} aria-hidden />
         )}
-        {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
+        {!isLoading && !isTextLarge && icon && (
+          <Icon name={icon} size={20} color={color} />
+        )}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {children}
         </Text>
@@ -58,6 +64,7 @@ const Button = ({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 64,
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     borderRadius: MIN_TOUCH_SIZE / 2,
@@ -71,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
+  compactContent: { paddingHorizontal: 8 },
   label: { flexShrink: 1, textAlign: 'center' },
 });
 

@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import Overlay from './Overlay';
+import Headline from './Headline';
 
 const Dialog = ({ title, onClose, children }) => {
   const { colors } = useTheme();
@@ -14,9 +15,7 @@ const Dialog = ({ title, onClose, children }) => {
         alwaysBounceVertical={false}
         style={[styles.dialog, { backgroundColor: colors.surface }]}
         contentContainerStyle={styles.content}>
-        <Text role="heading" variant="headlineSmall">
-          {title}
-        </Text>
+        <Headline>{title}</Headline>
         {children}
       </ScrollView>
     </Overlay>

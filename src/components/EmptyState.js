@@ -3,16 +3,20 @@ import { Text, useTheme } from 'react-native-paper';
 
 import Icon from './Icon';
 import SecondaryText from './SecondaryText';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** `children` hold the button that says what to do next. */
 const EmptyState = ({ icon, title, message, children }) => {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.container}>
-      <View
-        style={[styles.circle, { backgroundColor: colors.primaryContainer }]}>
-        <Icon name={icon} size={36} color={colors.onPrimaryContainer} />
-      </View>
+    <View style={[styles.container, isTextLarge && styles.compactContainer]}>
+      {!isTextLarge && (
+        <View
+          style={[styles.circle, { backgroundColor: colors.primaryContainer }]}>
+          <Icon name={icon} size={36} color={colors.onPrimaryContainer} />
+        </View>
+      )}
       <Text variant="titleLarge" style={styles.text}>
         {title}
       </Text>
@@ -21,7 +25,7 @@ const EmptyState = ({ icon, title, message, children }) => {
           {message}
         </SecondaryText>
       ) : null}
-      {children}
+      {children ? <View style={styles.buttons}>{children}</View> : null}
     </View>
   );
 };
@@ -33,6 +37,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 48,
   },
+  compactContainer: { paddingHorizontal: 16, paddingVertical: 24 },
+  buttons: { minWidth: 176, maxWidth: '100%', gap: 8, marginTop: 8 },
   circle: {
     width: 72,
     height: 72,

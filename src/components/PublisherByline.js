@@ -4,19 +4,23 @@ import { Text } from 'react-native-paper';
 import Age from './Age';
 import Avatar from './Avatar';
 import VerifiedBadge from './VerifiedBadge';
+import { useIsTextLarge } from './useIsTextLarge';
 
-const PublisherByline = ({ publisher, publishedAt }) => (
-  <View style={styles.byline}>
-    <Avatar name={publisher.name} size={28} />
-    <View style={styles.identity}>
-      <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
-        {publisher.name}
-      </Text>
-      {publisher.verified && <VerifiedBadge />}
+const PublisherByline = ({ publisher, publishedAt }) => {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View style={styles.byline}>
+      {!isTextLarge && <Avatar name={publisher.name} size={28} />}
+      <View style={styles.identity}>
+        <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
+          {publisher.name}
+        </Text>
+        {publisher.verified && <VerifiedBadge />}
+      </View>
+      {publishedAt && <Age date={publishedAt} />}
     </View>
-    {publishedAt && <Age date={publishedAt} />}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   byline: { flexDirection: 'row', alignItems: 'center', gap: 8 },

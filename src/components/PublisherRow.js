@@ -5,6 +5,7 @@ import { PUBLISHER_TYPE_LABELS } from '../utils/labels';
 import Avatar from './Avatar';
 import FollowButton from './FollowButton';
 import Row from './Row';
+import { useIsTextLarge } from './useIsTextLarge';
 
 function describePublisher({ type, followerCount }) {
   const followers = formatQuantity(followerCount, 'follower');
@@ -14,28 +15,27 @@ function describePublisher({ type, followerCount }) {
 }
 
 /** A publisher with Follow or Unfollow beside it. `onPress` is optional. */
-const PublisherRow = ({ publisher, onPress }) => (
-  <View style={styles.line}>
-    <Row
-      title={publisher.name}
-      description={describePublisher(publisher)}
-      leading={<Avatar name={publisher.name} />}
-      onPress={onPress}
-      style={styles.identity}
-    />
-    <FollowButton publisher={publisher} style={styles.button} />
-  </View>
-);
+const PublisherRow = ({ publisher, onPress }) => {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View style={!isTextLarge && styles.line}>
+      <Row
+        title={publisher.name}
+        description={describePublisher(publisher)}
+        leading={<Avatar name={publisher.name} />}
+        onPress={onPress}
+        style={!isTextLarge && styles.identity}
+      />
+      <FollowButton publisher={publisher} style={styles.button} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
-  button: { minWidth: 96, marginRight: 16, marginVertical: 8 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  // Leaves 8 points between the name and the button.
+  identity: { flex: 1, marginRight: -24 },
+  button: { marginHorizontal: 16, marginVertical: 8 },
 });
 
 export default PublisherRow;

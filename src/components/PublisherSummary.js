@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { PUBLISHER_TYPE_LABELS } from '../utils/labels';
-import Avatar from './Avatar';
 import Pill from './Pill';
 import SecondaryText from './SecondaryText';
+import ProfileHeading from './ProfileHeading';
 
 function describeType({ type, official }) {
   return official
@@ -16,15 +16,9 @@ function describeType({ type, official }) {
 
 const PublisherSummary = ({ publisher }) => (
   <View style={styles.summary}>
-    <View style={styles.identity}>
-      <Avatar name={publisher.name} size={64} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="headlineSmall">
-          {publisher.name}
-        </Text>
-        <SecondaryText>{describeType(publisher)}</SecondaryText>
-      </View>
-    </View>
+    <ProfileHeading title={publisher.name}>
+      <SecondaryText>{describeType(publisher)}</SecondaryText>
+    </ProfileHeading>
     {publisher.verified && (
       <View style={styles.pills}>
         <Pill tone="info" icon="check-decagram">
@@ -41,8 +35,6 @@ const PublisherSummary = ({ publisher }) => (
 
 const styles = StyleSheet.create({
   summary: { gap: 12 },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  texts: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });
 

@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { FONTS, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const DEBOUNCE_MS = 200;
 const MAX_QUERY_LENGTH = 40;
@@ -13,6 +14,7 @@ const MAX_QUERY_LENGTH = 40;
 const SearchField = ({ label, onSearch }) => {
   const [text, setText] = useState('');
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   useEffect(() => {
     const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_MS);
@@ -29,7 +31,7 @@ const SearchField = ({ label, onSearch }) => {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isTextLarge ? 'Search' : label}
         placeholderTextColor={colors.onSurfaceVariant}
         value={text}
         onChangeText={setText}

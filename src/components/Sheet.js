@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Overlay from './Overlay';
+import Headline from './Headline';
 
 // The library's own handle and background are announced as sliders.
 const Handle = () => {
@@ -52,9 +53,7 @@ const Sheet = ({ title, onClose, children }) => {
         onClose={onClose}>
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
-            <Text role="heading" variant="headlineSmall">
-              {title}
-            </Text>
+            <Headline>{title}</Headline>
             {children}
           </View>
         </BottomSheetScrollView>

@@ -1,25 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { Snackbar } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { toastAtom } from '../store/toast';
-import { useAnnouncement } from './useAnnouncement';
+import Button from './Button';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10000;
 
-/** Rendered by each screen above its footer, so it never covers a main button. */
+/**
+ * Laid out between a screen's content and its footer, so it covers no button.
+ * Paper's Snackbar is not used: its action cannot wrap, and leaves a small screen.
+ */
 const Toast = () => {
+  const { colors } = useTheme();
   const [currentToast, setToast] = useAtom(toastAtom);
   const toast = useIsFocused() ? currentToast : null;
-  useAnnouncement(toast?.message);
 
-  // Snackbar's own timer would not restart when one toast replaces another.
   useEffect(() => {
     if (toast) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
       const durationMs = toast.action
         ? ACTION_DURATION_MS
         : MESSAGE_DURATION_MS;
@@ -31,28 +34,48 @@ const Toast = () => {
   if (!toast) {
     return null;
   }
+
+  const runAction = () => {
+    setToast(null);
+    toast.action.onPress();
+  };
+
   return (
-    <KeyboardStickyView style={styles.anchor}>
-      <Snackbar
-        visible
+    <KeyboardStickyView>
+      <View
         role="alert"
-        duration={Infinity}
-        action={toast.action}
-        onDismiss={() =>
-          setToast(latestToast => (latestToast === toast ? null : latestToast))
-        }
-        wrapperStyle={styles.wrapper}
-        style={styles.toast}>
-        {toast.message}
-      </Snackbar>
+        style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <Text
+          variant="bodyMedium"
+          style={[styles.message, { color: colors.inverseOnSurface }]}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Button variant="inverseText" isCompact onPress={runAction}>
+            {toast.action.label}
+          </Button>
+        )}
+      </View>
     </KeyboardStickyView>
   );
 };
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  wrapper: { position: 'relative', paddingBottom: 0 },
-  toast: { borderRadius: 12 },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    margin: 8,
+    paddingHorizontal: 8,
+    borderRadius: 12,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    paddingVertical: 12,
+  },
 });
 
 export default Toast;

@@ -14,7 +14,12 @@ const AUDIENCE_TEXTS = {
 };
 
 /** Says who will see an activity, and opens the choice. */
-const VisibilityPicker = ({ value, onChange, disabled = false, style }) => {
+const VisibilityPicker = ({
+  value,
+  onChange,
+  disabled = false,
+  isInFooter = false,
+}) => {
   const [isOpen, setIsOpen] = useState(false);
   const { colors } = useTheme();
   return (
@@ -24,7 +29,7 @@ const VisibilityPicker = ({ value, onChange, disabled = false, style }) => {
         borderless
         disabled={disabled}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, style]}>
+        style={[styles.button, isInFooter && styles.footerButton]}>
         <View style={styles.content}>
           <Icon
             name={VISIBILITY_LABELS[value].icon}
@@ -52,6 +57,8 @@ const VisibilityPicker = ({ value, onChange, disabled = false, style }) => {
 
 const styles = StyleSheet.create({
   button: { minHeight: 44, justifyContent: 'center', borderRadius: 12 },
+  // The touch area supplies the spacing around it.
+  footerButton: { marginVertical: -8 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

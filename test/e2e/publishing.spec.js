@@ -189,6 +189,6 @@ test.describe('without a fax gateway', () => {
   test('the form says why Fax is hidden', async ({ openPhone }) => {
     const page = await startAction(openPhone, 'Fax');
 
-    await expect(findText(page, 'no fax gateway set up')).toBeVisible();
+    await expect(findText(page, "faxing isn't set up yet")).toBeVisible();
   });
 });

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import FieldFrame from './FieldFrame';
+import { useIsTextLarge } from '../useIsTextLarge';
 
-/** Radio buttons in six columns, for `options` whose labels are a few characters. */
+/** Radio buttons in a grid, for `options` whose labels are a few characters. */
 const ChoiceGrid = ({ label, options, value, onChange }) => {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <FieldFrame label={label}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -20,6 +22,7 @@ const ChoiceGrid = ({ label, options, value, onChange }) => {
               onPress={() => onChange(option.value)}
               style={[
                 styles.cell,
+                isTextLarge && styles.wideCell,
                 isChecked && { backgroundColor: colors.primary },
               ]}>
               <Text
@@ -45,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: 22,
   },
+  wideCell: { minWidth: '25%' },
 });
 
 export default ChoiceGrid;

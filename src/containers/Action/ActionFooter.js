@@ -12,9 +12,9 @@ const ActionFooter = ({ options, participation }) => {
     <>
       {state === 'published' && (
         <VisibilityPicker
+          isInFooter
           value={visibility}
           onChange={setVisibility}
-          style={styles.picker}
         />
       )}
       {state === 'closed' && (
@@ -34,8 +34,6 @@ const ActionFooter = ({ options, participation }) => {
 
 const styles = StyleSheet.create({
   message: { textAlign: 'center' },
-  // The picker's touch area supplies the spacing around it.
-  picker: { marginTop: -12, marginBottom: -8 },
 });
 
 export default ActionFooter;

@@ -5,6 +5,7 @@ import ActionCount from '../../components/ActionCount';
 import DeadlinePill from '../../components/DeadlinePill';
 import Notice from '../../components/Notice';
 import PublisherByline from '../../components/PublisherByline';
+import Headline from '../../components/Headline';
 
 // Only editors and admins can open a draft or a removed action.
 const STATE_MESSAGES = {
@@ -18,9 +19,7 @@ const ActionSummary = ({ action, state }) => (
       publisher={action.publisher}
       publishedAt={action.publishedAt}
     />
-    <Text role="heading" variant="headlineSmall">
-      {action.title}
-    </Text>
+    <Headline>{action.title}</Headline>
     <View style={styles.status}>
       <DeadlinePill action={action} />
       <ActionCount action={action} showsSignatures={false} />

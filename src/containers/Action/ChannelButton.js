@@ -18,6 +18,7 @@ const ChannelButton = ({ option, isPrimary = false, participation }) => {
     <Button
       variant={isPrimary && !isDone ? 'primary' : 'tonal'}
       icon={icon}
+      isCompact={!isPrimary}
       disabled={participation.isChannelDisabled(channel)}
       onPress={
         isDone ? explainRepeat : () => participation.startChannel(channel)

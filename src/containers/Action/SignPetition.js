@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { getActionState } from '@townbell/common/actionState.js';
 import { signatureSchema } from '@townbell/common/schemas/completions.js';
 import { useState } from 'react';
-import { Text } from 'react-native-paper';
 
 import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
@@ -20,6 +19,7 @@ import { useCurrentTime } from '../../store/currentTime';
 import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import PetitionSection from './PetitionSection';
+import Headline from '../../components/Headline';
 
 const TITLE = 'Sign the petition';
 
@@ -50,7 +50,11 @@ const SignatureForm = ({ action, initialVisibility }) => {
 
   const footer = (
     <>
-      <VisibilityPicker value={visibility} onChange={setVisibility} />
+      <VisibilityPicker
+        isInFooter
+        value={visibility}
+        onChange={setVisibility}
+      />
       <Button
         icon="signature-freehand"
         disabled={isOffline || !isOpen}
@@ -64,7 +68,7 @@ const SignatureForm = ({ action, initialVisibility }) => {
   return (
     <Screen title={TITLE} footer={footer}>
       <ScrollContent>
-        <Text variant="headlineSmall">{action.title}</Text>
+        <Headline>{action.title}</Headline>
         {isOpen ? (
           <FormError control={control} />
         ) : (

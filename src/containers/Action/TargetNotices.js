@@ -5,7 +5,7 @@ import { isChamberTargeted } from '@townbell/common/targets.js';
 import Button from '../../components/Button';
 import DelegationNotices from '../../components/DelegationNotices';
 import Notice from '../../components/Notice';
-import QueryFallback from '../../components/QueryFallback';
+import InlineQueryFallback from '../../components/InlineQueryFallback';
 
 const AddressNotice = ({ message, buttonLabel }) => {
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ const TargetNotices = ({ participation }) => {
     );
   }
   if (!delegation) {
-    return <QueryFallback query={delegationQuery} />;
+    return <InlineQueryFallback query={delegationQuery} />;
   }
 
   const vacantSeats = delegation.vacantSeats.filter(seat =>

@@ -13,6 +13,7 @@ import OfficialRow from '../../components/OfficialRow';
 import { canUseChannel } from '../../utils/targets';
 import ContactStatuses from './ContactStatuses';
 import OfficialSheet from './OfficialSheet';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 function describeMainContact(official, action) {
   if (action.methods.includes('call')) {
@@ -24,28 +25,29 @@ function describeMainContact(official, action) {
     : null;
 }
 
-function describeTarget(official, { action, user }) {
+function listTargetFacts(official, { action, user }) {
   return [
     formatSeat(official),
     describeMainContact(official, action),
     action.targetMode === 'specific' &&
       isOwnOfficial(official, user) &&
       'Represents you',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
 }
 
 const TargetRow = ({ official, participation }) => {
   const { action, completions, now, isChannelDisabled, startChannel } =
     participation;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.line}>
       <OfficialRow
         official={official}
-        description={describeTarget(official, participation)}
+        description={listTargetFacts(official, participation).join(
+          isTextLarge ? '\n' : ' · ',
+        )}
         accessibilityHint="Shows every way to reach this official"
         onPress={() => setIsSheetOpen(true)}
         style={styles.row}>

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import TextField from '../../components/forms/TextField';
-import QueryFallback from '../../components/QueryFallback';
+import InlineQueryFallback from '../../components/InlineQueryFallback';
 import ScrollContent from '../../components/ScrollContent';
 import SecondaryText from '../../components/SecondaryText';
 import DistrictFields from './DistrictFields';
@@ -58,7 +58,7 @@ const AddressFields = ({ form, introduction }) => {
         inputMode="numeric"
       />
       <View style={styles.result} onLayout={revealResult}>
-        {isLookupPending && <QueryFallback query={lookupQuery} />}
+        {isLookupPending && <InlineQueryFallback query={lookupQuery} />}
         {zip !== null && !isLookupPending && (
           <DistrictFields
             key={zip}

@@ -1,7 +1,7 @@
 import Card from '../../components/Card';
 import DelegationNotices from '../../components/DelegationNotices';
 import OfficialRow from '../../components/OfficialRow';
-import QueryFallback from '../../components/QueryFallback';
+import InlineQueryFallback from '../../components/InlineQueryFallback';
 import Section from '../../components/Section';
 import { useDelegation } from '../../store/officials';
 
@@ -9,7 +9,7 @@ const DelegationPreview = ({ seat }) => {
   const query = useDelegation(seat);
   const delegation = query.data;
   if (!delegation) {
-    return <QueryFallback query={query} />;
+    return <InlineQueryFallback query={query} />;
   }
   return (
     <Section title="Your officials">

@@ -51,7 +51,10 @@ const EditorActionCard = ({ action }) => {
         </View>
         {mainCommand && (
           <View style={styles.commands}>
-            <Button variant="tonal" onPress={mainCommand.onPress}>
+            <Button
+              variant="tonal"
+              onPress={mainCommand.onPress}
+              style={styles.mainButton}>
               {mainCommand.title}
             </Button>
             <OverflowMenu title={action.title} items={otherCommands} />
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   details: { flexGrow: 1, flexBasis: 112 },
+  mainButton: { minWidth: 88 },
   commands: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
 });
 

@@ -34,6 +34,7 @@ const PublisherSwitcher = ({ publishers, publisher, onChange }) => {
     <>
       <Row
         title={publisher.name}
+        maxTitleLineCount={1}
         description={describeStatus(publisher)}
         leading={<Avatar name={publisher.name} />}
         trailing={publishers.length > 1 && switchButton}

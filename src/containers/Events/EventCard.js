@@ -9,15 +9,17 @@ import SecondaryText from '../../components/SecondaryText';
 import DateTile from './DateTile';
 import EventPill from './EventPill';
 import { formatAttendance, formatStart } from './eventTexts';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 /** `isInConsole` shows the event's state in place of its host and the viewer's RSVP. */
 const EventCard = ({ event, isInConsole = false }) => {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card onPress={() => navigation.navigate('Event', { eventId: event.id })}>
       {!isInConsole && <PublisherByline publisher={event.publisher} />}
       <View style={styles.summary}>
-        <DateTile wallClock={event.localStartsAt} />
+        {!isTextLarge && <DateTile wallClock={event.localStartsAt} />}
         <View style={styles.texts}>
           <Text variant="titleLarge">{event.title}</Text>
           <Text variant="bodyMedium">{formatStart(event)}</Text>

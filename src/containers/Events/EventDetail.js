@@ -13,6 +13,7 @@ import EventFacts from './EventFacts';
 import EventMenu from './EventMenu';
 import EventNotice from './EventNotice';
 import RsvpButtons from './RsvpButtons';
+import Headline from '../../components/Headline';
 
 const FOOTERS_BY_PHASE = { draft: DraftButtons, published: RsvpButtons };
 
@@ -38,9 +39,7 @@ const EventDetail = ({ route }) => {
       actions={phase !== 'removed' && <EventMenu event={event} phase={phase} />}
       footer={Footer && <Footer event={event} />}>
       <ScrollContent>
-        <Text role="heading" variant="headlineSmall">
-          {event.title}
-        </Text>
+        <Headline>{event.title}</Headline>
         <EventNotice event={event} phase={phase} />
         <EventFacts event={event} phase={phase} />
         {event.description ? (

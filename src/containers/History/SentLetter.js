@@ -18,7 +18,7 @@ const STATUS_ICONS = {
 
 function describeStatus({ status, error, sentAt, nextAttemptAt }) {
   if (status === 'sent') {
-    return `Sent ${formatDateTime(sentAt)}. The mail server accepted it for delivery.`;
+    return `Sent ${formatDateTime(sentAt)}. Offices don't confirm delivery.`;
   }
   if (status === 'failed') {
     return `Failed. ${error}`;

@@ -67,6 +67,7 @@ const LetterForm = ({ title, ...options }) => {
       )}
       {!isTyping && (
         <VisibilityPicker
+          isInFooter
           value={values.visibility}
           onChange={visibility => form.setValue('visibility', visibility)}
         />

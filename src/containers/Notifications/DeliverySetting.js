@@ -17,7 +17,7 @@ const DeliverySetting = () => {
       <SwitchRow
         icon="lightning-bolt-outline"
         title="Instant alerts"
-        description="Stays connected in the background and uses more battery. Otherwise alerts can take 15 minutes or more."
+        description="Uses more battery. Without it, alerts can take 15 minutes or more."
         value={isEnabled && !isOff}
         onValueChange={setIsEnabled}
         disabled={isOff}

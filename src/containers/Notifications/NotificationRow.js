@@ -19,27 +19,33 @@ const NotificationRow = ({ notification }) => {
       description={body}
       leading={data.publisherId ? <Avatar name={title} /> : <AppIcon />}
       trailing={
-        <View style={styles.status}>
-          <Age date={createdAt} />
-          {!isRead && !isExpired && (
-            <View
-              role="img"
-              aria-label="Unread"
-              style={[styles.unreadDot, { backgroundColor: colors.primary }]}
-            />
-          )}
-        </View>
+        !isRead &&
+        !isExpired && (
+          <View
+            role="img"
+            aria-label="Unread"
+            style={[styles.unreadDot, { backgroundColor: colors.primary }]}
+          />
+        )
       }
       onPress={() => openNotification(data)}>
-      {isExpired && <Pill style={styles.closedPill}>Closed</Pill>}
+      <View style={styles.status}>
+        <Age date={createdAt} />
+        {isExpired && <Pill>Closed</Pill>}
+      </View>
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  status: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: 8 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+    marginTop: 4,
+  },
   unreadDot: { width: 12, height: 12, borderRadius: 6 },
-  closedPill: { alignSelf: 'flex-start', marginTop: 4 },
 });
 
 export default NotificationRow;

@@ -1,7 +1,7 @@
 import { buildActionPushText, DAILY_PUSH_CAP } from '@townbell/common/push.js';
 
 import Card from '../../components/Card';
-import QueryFallback from '../../components/QueryFallback';
+import InlineQueryFallback from '../../components/InlineQueryFallback';
 import Row from '../../components/Row';
 import SecondaryText from '../../components/SecondaryText';
 import Section from '../../components/Section';
@@ -39,7 +39,7 @@ const PushAudience = ({ publisher, actionTitle }) => {
         {query.data ? (
           <AudienceFigures audience={query.data} />
         ) : (
-          <QueryFallback query={query} />
+          <InlineQueryFallback query={query} />
         )}
       </Section>
     </>

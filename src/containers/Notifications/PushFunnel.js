@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
 import ProgressBar from '../../components/ProgressBar';
-import QueryFallback from '../../components/QueryFallback';
+import InlineQueryFallback from '../../components/InlineQueryFallback';
 import SecondaryText from '../../components/SecondaryText';
 import Section from '../../components/Section';
 import { usePushFunnel } from '../../store/notifications';
@@ -49,7 +49,7 @@ const PushFunnel = ({ actionId }) => {
         {query.data ? (
           <FunnelStages funnel={query.data} />
         ) : (
-          <QueryFallback query={query} />
+          <InlineQueryFallback query={query} />
         )}
       </Card>
     </Section>

@@ -9,6 +9,9 @@ import { BRAND_COLORS } from '../../theme';
 import CodeForm from './CodeForm';
 import EmailForm from './EmailForm';
 
+// Keeps the form on the first screen.
+const MAX_HERO_FONT_SCALE = 1.3;
+
 const Welcome = () => {
   const insets = useSafeAreaInsets();
   const [email, setEmail] = useState('');
@@ -33,11 +36,14 @@ const Welcome = () => {
           <Text
             role="heading"
             variant="displaySmall"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
             style={styles.name}>
             Townbell
           </Text>
-          <Text variant="bodyLarge" style={styles.tagline}>
+          <Text
+            variant="bodyLarge"
+            maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
+            style={styles.tagline}>
             {'Hear when it matters.\nReach Congress in two taps.'}
           </Text>
         </View>

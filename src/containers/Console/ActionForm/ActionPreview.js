@@ -10,7 +10,7 @@ import FieldFrame from '../../../components/forms/FieldFrame';
 import TextField from '../../../components/forms/TextField';
 import ModalScreen from '../../../components/ModalScreen';
 import Notice from '../../../components/Notice';
-import QueryFallback from '../../../components/QueryFallback';
+import InlineQueryFallback from '../../../components/InlineQueryFallback';
 import ScrollContent from '../../../components/ScrollContent';
 import { useDistricts } from '../../../store/officials';
 import { useUser } from '../../../store/session';
@@ -23,7 +23,7 @@ const ZipPreview = ({ action, zip }) => {
   const query = useDistricts(zip);
   const [seatIndex, setSeatIndex] = useState(0);
   if (!query.data) {
-    return <QueryFallback query={query} />;
+    return <InlineQueryFallback query={query} />;
   }
   const seats = query.data.items;
   if (seats.length === 0) {

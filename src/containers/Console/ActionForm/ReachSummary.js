@@ -13,7 +13,7 @@ import { useTargetValues } from './useTargetValues';
 
 function explainReach(method, { isFaxAvailable, contactPageCount }) {
   if (method === 'fax' && !isFaxAvailable) {
-    return 'Fax is hidden from everyone, because Townbell has no fax gateway set up.';
+    return "Fax is hidden from everyone, because faxing isn't set up yet.";
   }
   if (method === 'email' && contactPageCount > 0) {
     return `For ${formatQuantity(contactPageCount, 'official')} with no email address, people send the letter on the official's website.`;

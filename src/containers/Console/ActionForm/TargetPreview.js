@@ -6,7 +6,7 @@ import ChoiceChips from '../../../components/ChoiceChips';
 import DelegationNotices from '../../../components/DelegationNotices';
 import FieldFrame from '../../../components/forms/FieldFrame';
 import Notice from '../../../components/Notice';
-import QueryFallback from '../../../components/QueryFallback';
+import InlineQueryFallback from '../../../components/InlineQueryFallback';
 import { useDelegation, useOfficial } from '../../../store/officials';
 import MessagePreviews from './MessagePreviews';
 
@@ -37,7 +37,7 @@ const FirstSpecificTarget = ({ action, user }) => {
   return query.data ? (
     <TargetMessages action={action} user={user} targets={[query.data]} />
   ) : (
-    <QueryFallback query={query} />
+    <InlineQueryFallback query={query} />
   );
 };
 
@@ -45,7 +45,7 @@ const FirstSpecificTarget = ({ action, user }) => {
 const TargetPreview = ({ action, user }) => {
   const query = useDelegation(user);
   if (!query.data) {
-    return <QueryFallback query={query} />;
+    return <InlineQueryFallback query={query} />;
   }
 
   const ownTargets = resolveTargets(action, query.data.items, user);
