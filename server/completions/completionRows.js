@@ -6,7 +6,7 @@ import { buildSharedActionLock } from '../actions/actionLocks.js';
 import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 
-const COUNTER_STRIPE_COUNT = 16;
+const MAX_STRIPE_COUNT = 16;
 
 export const UNIQUE_VIOLATION = '23505';
 
@@ -100,13 +100,19 @@ export function insertCompletionRows(database, completions, now) {
       SELECT action_id, 1, 0 FROM new_participants
       UNION ALL
       SELECT action_id, 0, 1 FROM inserted WHERE method = 'petition'
-    ), counted AS (
-      INSERT INTO action_counters (action_id, stripe, completion_count, signer_count)
-      SELECT action_id, ${randomInt(COUNTER_STRIPE_COUNT)}::smallint,
-        sum(completion_count), sum(signer_count)
+    ), totals (action_id, completion_count, signer_count) AS MATERIALIZED (
+      SELECT action_id, sum(completion_count), sum(signer_count)
       FROM increments GROUP BY action_id
       -- One lock order for all writers prevents deadlocks.
       ORDER BY action_id
+    ), counted AS (
+      INSERT INTO action_counters (action_id, completion_count, signer_count, stripe)
+      SELECT action_id, completion_count, signer_count,
+        coalesce(
+          (SELECT stripe FROM action_counters WHERE action_id = totals.action_id
+            LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED),
+          ${randomInt(MAX_STRIPE_COUNT)})
+      FROM totals
       ON CONFLICT (action_id, stripe) DO UPDATE SET
         completion_count = action_counters.completion_count + excluded.completion_count,
         signer_count = action_counters.signer_count + excluded.signer_count

@@ -33,7 +33,8 @@ CREATE INDEX actions_open_by_publisher ON actions (publisher_id, published_at DE
 CREATE INDEX actions_open_by_deadline ON actions (deadline) WHERE state = 'published';
 
 -- An action's counts are the sums over its stripes, so that simultaneous
--- completions do not wait on one row lock. Counts never decrease.
+-- completions do not wait on one row lock. A writer adds a stripe only when the
+-- existing ones are locked, so most actions have one. Counts never decrease.
 CREATE TABLE action_counters (
   action_id uuid NOT NULL REFERENCES actions,
   stripe smallint NOT NULL,
