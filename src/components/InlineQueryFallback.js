@@ -20,7 +20,7 @@ const InlineQueryFallback = ({ query }) => {
   }
   return (
     <Notice tone="error" message={query.error.message}>
-      <Button variant="text" onPress={() => query.refetch()}>
+      <Button variant="dangerText" onPress={() => query.refetch()}>
         Try again
       </Button>
     </Notice>

@@ -104,7 +104,7 @@ test('a waiting call becomes one history entry when the network returns', async 
   await page.context().setOffline(false);
 
   await expect(findButton(page, /^Call to/)).toHaveAccessibleName(
-    /Okafor.*Voicemail/
+    /Okafor.*Voicemail/,
   );
 });
 
@@ -120,7 +120,7 @@ test('a waiting call that the server refuses shows the reason', async ({
   await page.context().setOffline(false);
 
   await expect(findButton(page, /^Call to/)).toHaveAccessibleName(
-    /Not recorded/
+    /Not recorded/,
   );
   await expect(
     findText(page, 'This action has closed.', { exact: true }),
