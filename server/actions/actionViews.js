@@ -11,23 +11,33 @@ export const ACTION_COLUMNS = sql`
   actions.donate_url, actions.petition_text, actions.petition_goal, actions.deadline,
   actions.state, actions.created_at, actions.published_at`;
 
+/** Selects what is the same for every viewer, from `actions` joined to `publishers`. */
+export const SHARED_ACTION_COLUMNS = sql`
+  ${ACTION_COLUMNS},
+  json_build_object(
+    'id', publishers.id, 'name', publishers.name, 'type', publishers.type,
+    'verified', publishers.verified, 'domains', publishers.domains) AS publisher,
+  (SELECT json_build_object(
+      'completionCount', coalesce(sum(stripes.completion_count), 0),
+      'signerCount', coalesce(sum(stripes.signer_count), 0))
+    FROM action_counters stripes WHERE stripes.action_id = actions.id) AS counters`;
+
+/** Selects the completions of `actionId` by `viewerId`, as a JSON array. */
+export function selectOwnCompletions(viewerId, actionId) {
+  return sql`
+    SELECT coalesce(json_agg(json_build_object(
+      'id', own.id, 'method', own.method, 'officialId', own.official_id,
+      'outcome', own.outcome, 'visibility', own.visibility, 'occurredAt', own.occurred_at)
+      ORDER BY own.occurred_at, own.id), '[]')
+    FROM completions own
+    WHERE own.user_id = ${viewerId} AND own.action_id = ${actionId}`;
+}
+
 /** Selects the input of buildActionViews from `actions` joined to `publishers`. */
 export function selectActionColumns(viewerId) {
   return sql`
-    ${ACTION_COLUMNS},
-    json_build_object(
-      'id', publishers.id, 'name', publishers.name, 'type', publishers.type,
-      'verified', publishers.verified, 'domains', publishers.domains) AS publisher,
-    (SELECT json_build_object(
-        'completionCount', coalesce(sum(stripes.completion_count), 0),
-        'signerCount', coalesce(sum(stripes.signer_count), 0))
-      FROM action_counters stripes WHERE stripes.action_id = actions.id) AS counters,
-    (SELECT coalesce(json_agg(json_build_object(
-        'id', own.id, 'method', own.method, 'officialId', own.official_id,
-        'outcome', own.outcome, 'visibility', own.visibility, 'occurredAt', own.occurred_at)
-        ORDER BY own.occurred_at, own.id), '[]')
-      FROM completions own
-      WHERE own.user_id = ${viewerId} AND own.action_id = actions.id) AS my_completions`;
+    ${SHARED_ACTION_COLUMNS},
+    (${selectOwnCompletions(viewerId, sql`actions.id`)}) AS my_completions`;
 }
 
 function getSpecificTargetIds(action) {
@@ -41,28 +51,53 @@ async function findSpecificTargets(database, rows) {
     : [];
 }
 
-/** Converts rows of selectActionColumns to the API's Action shape. */
-export async function buildActionViews(context, rows) {
-  const { clock, database, settings } = context;
-  const officials = await findSpecificTargets(database, rows);
-  const now = clock.now();
+/** Converts the result of selectOwnCompletions to an Action's `myCompletions`. */
+export function buildOwnCompletionViews(completions) {
+  return completions.map(completion => ({
+    ...completion,
+    occurredAt: new Date(completion.occurredAt),
+  }));
+}
 
-  return rows.map(({ counters, myCompletions, ...action }) => {
-    const targetIds = new Set(getSpecificTargetIds(action));
-    return {
-      ...action,
-      state: getActionState(action, now),
-      targetOfficials: officials.filter(({ id }) => targetIds.has(id)),
-      completionCount: counters.completionCount,
-      signerCount: counters.signerCount,
-      counterVersion: counters.completionCount + counters.signerCount,
-      isFaxAvailable: settings.faxAddress !== null,
-      myCompletions: myCompletions.map(completion => ({
-        ...completion,
-        occurredAt: new Date(completion.occurredAt),
-      })),
-    };
-  });
+// The fields are listed because spreading a row this wide costs more than reading it.
+function buildActionView({ clock, settings }, row, officials) {
+  const { completionCount, signerCount } = row.counters;
+  const targetIds = getSpecificTargetIds(row);
+  return {
+    id: row.id,
+    publisherId: row.publisherId,
+    title: row.title,
+    body: row.body,
+    talkingPoints: row.talkingPoints,
+    methods: row.methods,
+    targetMode: row.targetMode,
+    chamber: row.chamber,
+    targetOfficialIds: row.targetOfficialIds,
+    script: row.script,
+    emailSubject: row.emailSubject,
+    letterTemplate: row.letterTemplate,
+    tweetText: row.tweetText,
+    donateUrl: row.donateUrl,
+    petitionText: row.petitionText,
+    petitionGoal: row.petitionGoal,
+    deadline: row.deadline?.toISOString() ?? null,
+    state: getActionState(row, clock.now()),
+    createdAt: row.createdAt.toISOString(),
+    publishedAt: row.publishedAt?.toISOString() ?? null,
+    publisher: row.publisher,
+    targetOfficials: officials.filter(({ id }) => targetIds.includes(id)),
+    completionCount,
+    signerCount,
+    counterVersion: completionCount + signerCount,
+    isFaxAvailable: settings.faxAddress !== null,
+    myCompletions: buildOwnCompletionViews(row.myCompletions ?? []),
+  };
+}
+
+/** Converts rows of selectActionColumns or SHARED_ACTION_COLUMNS to the API's Action shape. */
+export async function buildActionViews(context, rows) {
+  const officials = await findSpecificTargets(context.database, rows);
+  return rows.map(row => buildActionView(context, row, officials));
 }
 
 /** Returns the Action in any state, or null. The caller checks who may see it. */

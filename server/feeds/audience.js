@@ -85,16 +85,20 @@ export function selectRowCandidates(feed) {
  */
 export function selectCompletionActivity(feed, outerTable) {
   return sql`
-    SELECT completions.participant_id AS id, completions.${AUDIENCES[feed].shownAtColumn} AS shown_at,
-      completions.user_id, users.display_name, completions.action_id AS subject_id, actions.title,
-      completions.id AS source_id, json_agg(completions.method) OVER () AS methods,
+    SELECT earliest.id, earliest.shown_at, users.id AS user_id, users.display_name,
+      actions.id AS subject_id, actions.title, earliest.source_id, earliest.methods,
       NULL AS rsvp_status
-    FROM completions
-    JOIN users ON users.id = completions.user_id
-    JOIN actions ON actions.id = completions.action_id
-    WHERE completions.user_id = ${outerTable}.user_id AND completions.action_id = ${outerTable}.action_id
-      AND ${matchSharedCompletion(feed)} AND ${IS_ACTIVE_USER} AND ${IS_LISTED_ACTION}
-    ORDER BY shown_at, source_id LIMIT 1`;
+    FROM (
+      SELECT participant_id AS id, ${AUDIENCES[feed].shownAtColumn} AS shown_at,
+        completions.id AS source_id, json_agg(method) OVER () AS methods
+      FROM completions
+      WHERE user_id = ${outerTable}.user_id AND action_id = ${outerTable}.action_id
+        AND ${matchSharedCompletion(feed)}
+      ORDER BY shown_at, source_id LIMIT 1
+    ) earliest
+    JOIN users ON users.id = ${outerTable}.user_id AND ${IS_ACTIVE_USER}
+    JOIN actions ON actions.id = ${outerTable}.action_id AND ${IS_LISTED_ACTION}
+    LIMIT 1`;
 }
 
 /** Selects the RSVPs that friends see, with selectCompletionActivity's columns. */
