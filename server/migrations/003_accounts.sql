@@ -26,6 +26,7 @@ CREATE TABLE users (
     END
   )
 );
+CREATE INDEX users_with_admin_role ON users (id) WHERE role = 'admin';
 
 CREATE TABLE sign_in_codes (
   auth_id text PRIMARY KEY,
