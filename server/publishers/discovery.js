@@ -23,13 +23,13 @@ export function parseNamePageQuery(query) {
 }
 
 // Ordered by name because follower counts change between pages.
-async function listByName(database, viewerId, filter, { after, limit }) {
+async function listByName(database, viewerId, candidates, { after, limit }) {
   const afterFilter = after
     ? sql`AND (search_name, id) > (normalize_name(${after[0]}), ${after[1]}::uuid)`
     : empty;
   const rows = await database.query(sql`
-    SELECT ${selectPublisherColumns(viewerId)} FROM publishers
-    WHERE verified ${filter} ${afterFilter}
+    SELECT ${selectPublisherColumns(viewerId)} FROM (${candidates}) publishers
+    WHERE verified ${afterFilter}
     ORDER BY search_name, id
     LIMIT ${limit + 1}`);
   return buildPage(rows, limit, ({ name, id }) => [name, id]);
@@ -41,7 +41,7 @@ async function listByName(database, viewerId, filter, { after, limit }) {
  */
 export async function searchPublishers(database, viewerId, searchText, page) {
   if (searchText === '') {
-    return listByName(database, viewerId, empty, page);
+    return listByName(database, viewerId, sql`TABLE publishers`, page);
   }
   // normalize_name also removes LIKE's special characters.
   const { term } = await database.queryOne(
@@ -51,14 +51,17 @@ export async function searchPublishers(database, viewerId, searchText, page) {
     return buildSinglePage([]);
   }
   const pattern = term.length < TRIGRAM_LENGTH ? `% ${term}%` : `%${term}%`;
-  const filter = sql`AND ' ' || search_name LIKE ${pattern}`;
-  return listByName(database, viewerId, filter, page);
+  const matches = sql`SELECT * FROM publishers WHERE ' ' || search_name LIKE ${pattern}`;
+  return listByName(database, viewerId, matches, page);
 }
 
 export function listFollowedPublishers(database, userId, page) {
-  const filter = sql`
-    AND id = ANY(ARRAY(SELECT publisher_id FROM follows WHERE user_id = ${userId}))`;
-  return listByName(database, userId, filter, page);
+  // OFFSET 0 stops the planner from scanning every publisher in name order.
+  const followed = sql`
+    SELECT * FROM publishers
+    WHERE id = ANY(ARRAY(SELECT publisher_id FROM follows WHERE user_id = ${userId}))
+    OFFSET 0`;
+  return listByName(database, userId, followed, page);
 }
 
 /**
