@@ -55,6 +55,9 @@ CREATE TABLE follows (
   publisher_id uuid NOT NULL REFERENCES publishers,
   notify boolean NOT NULL DEFAULT true,
   created_at timestamptz NOT NULL,
+  notify_changed_at timestamptz,
   PRIMARY KEY (user_id, publisher_id)
 );
 CREATE INDEX follows_by_publisher ON follows (publisher_id, notify, user_id);
+CREATE INDEX follows_by_unmute_time ON follows (publisher_id, coalesce(notify_changed_at, created_at))
+  WHERE notify;

@@ -22,9 +22,10 @@ async function recordFollowChange(context, transaction, follow, countDelta) {
   );
 }
 
-async function changeNotify(transaction, userId, publisherId, notify) {
+async function changeNotify({ clock }, transaction, follow) {
+  const { userId, publisherId, notify } = follow;
   await transaction.query(sql`
-    UPDATE follows SET notify = ${notify}
+    UPDATE follows SET notify = ${notify}, notify_changed_at = ${clock.now()}
     WHERE user_id = ${userId} AND publisher_id = ${publisherId}`);
   await transaction.query(sql`
     UPDATE publishers SET muted_count = muted_count + ${notify ? -1 : 1}
@@ -49,7 +50,11 @@ export function followPublisher(context, userId, publisherId, notify = null) {
       SELECT notify FROM follows WHERE user_id = ${userId} AND publisher_id = ${publisherId}`);
     if (existingFollow) {
       if (notify !== null && notify !== existingFollow.notify) {
-        await changeNotify(transaction, userId, publisherId, notify);
+        await changeNotify(context, transaction, {
+          userId,
+          publisherId,
+          notify,
+        });
       }
       return;
     }
