@@ -29,6 +29,20 @@ async function getEndTime(database, action, now) {
   return lastJoinedAt ?? action.publishedAt;
 }
 
+/** Returns one `{ count }` for each interval before, between and after `boundaries`. */
+function countParticipants(database, actionId, boundaries) {
+  return database.query(sql`
+    SELECT (
+      SELECT count(*) FROM participants
+      WHERE action_id = ${actionId} AND created_at >= start_time AND created_at < end_time
+    ) AS count
+    FROM unnest(
+      ${['-infinity', ...boundaries]}::timestamptz[],
+      ${[...boundaries, 'infinity']}::timestamptz[]
+    ) AS buckets (start_time, end_time)
+    ORDER BY start_time`);
+}
+
 /**
  * Lists `{ at, completionCount }` running totals at even intervals, from
  * publication until now, or until the last person acted on a closed action.
@@ -44,14 +58,15 @@ export async function getSeries(database, action, now) {
     { length: Math.max(1, Math.ceil(spanMs / bucketMs)) },
     (_, index) => new Date(startMs + Math.min((index + 1) * bucketMs, spanMs)),
   );
-  const buckets = await database.query(sql`
-    SELECT width_bucket(created_at, ${bucketEnds.slice(0, -1)}::timestamptz[]) AS index, count(*)
-    FROM participants WHERE action_id = ${action.id}
-    GROUP BY 1`);
+  const buckets = await countParticipants(
+    database,
+    action.id,
+    bucketEnds.slice(0, -1),
+  );
 
   const series = [{ at: action.publishedAt, completionCount: 0 }];
   bucketEnds.forEach((at, index) => {
-    const count = buckets.find(bucket => bucket.index === index)?.count ?? 0;
+    const { count } = buckets[index];
     series.push({ at, completionCount: series.at(-1).completionCount + count });
   });
   return series;
