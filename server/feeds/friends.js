@@ -25,7 +25,8 @@ function selectFriendRows(allRows, cutoff) {
       AND (shown_at, id) < ${CURSOR_SORT_KEY} AND shown_at >= (${cutoff})`;
 }
 
-// One row for each of the most recently active friends, if they can fill a page.
+// One row for each of the most recently active friends. With fewer friends than
+// two pages have rows, finding this cutoff costs more than it saves.
 const LATEST_ROWS = sql`
   SELECT activity.shown_at
   FROM (
@@ -37,7 +38,7 @@ const LATEST_ROWS = sql`
     ${NEWEST_FIRST}
   ) latest
   CROSS JOIN LATERAL (${selectCompletionActivity('friends', raw('latest'))}) activity
-  WHERE (SELECT count(*) FROM friends) >= requests.row_limit
+  WHERE (SELECT count(*) FROM friends) >= 2 * requests.row_limit
   LIMIT requests.row_limit`;
 
 // Sorted here, so that rows are built only for the candidates that the page needs.

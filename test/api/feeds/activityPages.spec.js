@@ -115,7 +115,7 @@ test.each([
   },
 );
 
-describe('with 30 friends who each have two rows', () => {
+describe('with 45 friends who each have two rows', () => {
   let friendIds;
 
   beforeEach(async () => {
@@ -124,7 +124,7 @@ describe('with 30 friends who each have two rows', () => {
       await createAction(server, scenario.publisher),
     ];
     const friends = await Promise.all(
-      Array.from({ length: 30 }, () => createUser(server)),
+      Array.from({ length: 45 }, () => createUser(server)),
     );
     await Promise.all(
       friends.map(friend =>
@@ -146,7 +146,19 @@ describe('with 30 friends who each have two rows', () => {
 
     const rows = await loadWholeFeed(scenario.stranger, 'friends');
 
-    expect(rows).toEqual(publicRows.slice(0, 60));
+    expect(rows).toEqual(publicRows.slice(0, 90));
+  });
+
+  test('an RSVP older than every completion is the last row', async () => {
+    const event = await createEvent(server, scenario.publisher);
+    await createFriendship(server, scenario.author, scenario.stranger);
+    await sendRsvp(scenario.author, event);
+    await server.database.query(sql`
+      UPDATE rsvps SET created_at = '2020-01-01' WHERE event_id = ${event.id}`);
+
+    const rows = await loadWholeFeed(scenario.stranger, 'friends');
+
+    expect(rows.findIndex(row => row.eventId === event.id)).toBe(90);
   });
 
   test('rows with equal times are neither skipped nor repeated', async () => {
@@ -156,7 +168,7 @@ describe('with 30 friends who each have two rows', () => {
 
     const rows = await loadWholeFeed(scenario.stranger, 'friends');
 
-    expect(rows).toHaveLength(60);
-    expect(new Set(rows.map(row => row.id)).size).toBe(60);
+    expect(rows).toHaveLength(90);
+    expect(new Set(rows.map(row => row.id)).size).toBe(90);
   });
 });
