@@ -62,12 +62,10 @@ export function updateProfile({ database, announcer }, userId, changes) {
     }
 
     const profile = { ...user, ...changes };
-    if (
-      profile.displayName !== user.displayName ||
-      profile.visibilityDefault !== user.visibilityDefault
-    ) {
+    const isRenamed = profile.displayName !== user.displayName;
+    if (isRenamed || profile.visibilityDefault !== user.visibilityDefault) {
       transaction.onCommit(() =>
-        announcer.announce(ANNOUNCEMENTS.userChanged, { userId }),
+        announcer.announce(ANNOUNCEMENTS.userChanged, { userId, isRenamed }),
       );
     }
     return transaction.queryOne(sql`

@@ -22,10 +22,13 @@ export async function requireNoBlock(database, userId, otherId) {
 export function blockUser(context, userId, blockedId) {
   return context.database.runTransaction(async transaction => {
     await lockUserPair(transaction, userId, blockedId);
-    await transaction.query(sql`
+    const insertedRow = await transaction.queryOne(sql`
       INSERT INTO blocks (blocker_id, blocked_id, created_at)
       VALUES (${userId}, ${blockedId}, ${context.clock.now()})
-      ON CONFLICT DO NOTHING`);
+      ON CONFLICT DO NOTHING RETURNING blocked_id`);
+    if (!insertedRow) {
+      return;
+    }
     const deletedRow = await transaction.queryOne(sql`
       DELETE FROM friendships WHERE ${matchFriendship(userId, blockedId)}
       RETURNING status`);

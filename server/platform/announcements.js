@@ -23,7 +23,7 @@ export const ANNOUNCEMENTS = {
   relationshipChanged: 'relationshipChanged',
   /** `{ userId, eventId, rsvpId }`: an RSVP was added or changed. */
   rsvpChanged: 'rsvpChanged',
-  /** `{ userId }`: name or default visibility changed, suspended or deleted. */
+  /** `{ userId, isRenamed? }`: name or default visibility changed, suspended or deleted. */
   userChanged: 'userChanged',
 };
 

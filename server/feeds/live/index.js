@@ -34,9 +34,16 @@ export function startLiveFeeds(context) {
     enqueueChanges(additionStream, changes);
   });
   announcer.subscribe(ANNOUNCEMENTS.userChanged, payloads => {
-    const changes = payloads.map(({ userId }) => ({ authorId: userId }));
+    const changes = payloads.map(({ userId, isRenamed }) => ({
+      authorId: userId,
+      isRenamed,
+    }));
     enqueueChanges(removalStream, changes);
-    enqueueChanges(additionStream, changes);
+    // Resending unchanged rows would tell strangers when their author is using the app.
+    enqueueChanges(
+      additionStream,
+      changes.filter(change => change.isRenamed),
+    );
   });
   announcer.subscribe(ANNOUNCEMENTS.authorErased, payloads => {
     const changes = payloads.map(erasedAuthor => ({ erasedAuthor }));

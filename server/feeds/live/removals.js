@@ -3,14 +3,9 @@
 // a matching row exists, so they reveal none.
 import { ACTIVITY_FEEDS } from '@townbell/common/feeds/ordering.js';
 
-import { raw, sql } from '../../platform/database.js';
+import { sql } from '../../platform/database.js';
 import { buildActivityView } from '../activityViews.js';
-import {
-  IS_LISTED_ACTION,
-  IS_LISTED_EVENT,
-  selectBlockedIds,
-  selectFriendIds,
-} from '../audience.js';
+import { IS_LISTED_ACTION, IS_LISTED_EVENT } from '../audience.js';
 import { findAuthors } from '../authors.js';
 import { EVERYONE } from './audienceIndex.js';
 import {
@@ -64,23 +59,16 @@ async function findRowRemovals(database, changes) {
   ];
 }
 
-async function findRelationshipRemovals(database, changes) {
-  const pairs = listChangedPairs(changes);
-  const rows = await database.query(sql`
-    SELECT viewer_id, author_id, json_build_object(
-      'community', author_id NOT IN (${selectBlockedIds(raw('viewer_id'))}),
-      'friends', author_id IN (${selectFriendIds(raw('viewer_id'))})) AS is_visible_in
-    FROM unnest(
-      ${pairs.map(pair => pair.viewerId)}::uuid[], ${pairs.map(pair => pair.authorId)}::uuid[]
-    ) AS pairs (viewer_id, author_id)`);
-  return rows.flatMap(({ viewerId, authorId, isVisibleIn }) => {
-    const audience = { onlyUserIds: [viewerId] };
-    return ACTIVITY_FEEDS.map(feed =>
-      isVisibleIn[feed]
-        ? { audience, staleFeed: feed }
-        : { audience, removal: { feed, match: { userId: authorId } } },
-    );
-  });
+// Accepting, unfriending, blocking and unblocking all send the same frame: a
+// removal, by user or by row, would tell a blocked person who blocked them.
+function listRelationshipReloads(changes) {
+  const userIds = changes.flatMap(change => change.userIds ?? []);
+  return userIds.flatMap(userId =>
+    ACTIVITY_FEEDS.map(feed => ({
+      audience: { onlyUserIds: [userId] },
+      staleFeed: feed,
+    })),
+  );
 }
 
 function buildAuthorRemovals(author) {
@@ -132,9 +120,8 @@ async function findSubjectRemovals(database, changes) {
 export async function findRemovals(database, changes) {
   const entries = await Promise.all([
     findRowRemovals(database, changes),
-    findRelationshipRemovals(database, changes),
     findAuthorRemovals(database, changes),
     findSubjectRemovals(database, changes),
   ]);
-  return entries.flat();
+  return [...entries.flat(), ...listRelationshipReloads(changes)];
 }
