@@ -87,9 +87,12 @@ export function createFeedController({ fetchPage, getState, setState }) {
     if (!state?.hasMore) {
       return;
     }
-    // The window's end moved, so this page would leave a gap.
+    // The window's end moved, so this page would leave a gap. Only a frozen window
+    // retries: in a surge every frame moves a live one, and retries would never end.
     if (getEndCursor(state) !== cursor) {
-      await withChangeLog(appendNextPage);
+      if (state.pending) {
+        await withChangeLog(appendNextPage);
+      }
       return;
     }
     const { items, hasMore } = changes.reduce(

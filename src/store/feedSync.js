@@ -1,9 +1,12 @@
 import { createFeedController } from '@townbell/common/feeds/feedController.js';
 import { createFeedListeners } from '@townbell/common/feeds/feedEvents.js';
+import { ACTIVITY_FEEDS } from '@townbell/common/feeds/ordering.js';
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 import { atom } from 'jotai';
 
 import { fetchFeedPage } from '../api/feeds';
+import { CACHED } from './cache';
+import { subscribeToResync } from './resync';
 import { confirmedFeedsAtom } from './subscriptions';
 
 export const FEED_QUERY_KEYS = {
@@ -26,24 +29,45 @@ function createQueryController(queryClient, feed) {
   });
 }
 
+export function getFeedQuery(feed, controller) {
+  return {
+    ...CACHED,
+    queryKey: FEED_QUERY_KEYS[feed],
+    queryFn: controller.fetchFreshState,
+    // Sharing compares by index, so one new row would copy, and redraw, all the others.
+    structuralSharing: false,
+  };
+}
+
+/**
+ * Loads `feed` if the phone holds it, or joins a request in progress. Invalidating
+ * would skip a stored feed whose tab has not been opened since the app started.
+ */
+async function fetchCachedFeed({ store, queryClient }, feed) {
+  if (queryClient.getQueryState(FEED_QUERY_KEYS[feed])) {
+    const controller = store.get(feedControllersAtom)[feed];
+    await queryClient.prefetchQuery(getFeedQuery(feed, controller));
+  }
+}
+
 // A request in progress may predate the change, so a second one follows it.
 // Cancelling it instead would never finish while changes keep arriving.
-async function reloadFeed(queryClient, feed) {
-  const filters = { queryKey: FEED_QUERY_KEYS[feed] };
-  if (queryClient.isFetching(filters) > 0) {
-    await queryClient.refetchQueries(filters, { cancelRefetch: false });
+async function reloadFeed(runtime, feed) {
+  if (runtime.queryClient.isFetching({ queryKey: FEED_QUERY_KEYS[feed] }) > 0) {
+    await fetchCachedFeed(runtime, feed);
   }
-  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  await fetchCachedFeed(runtime, feed);
 }
 
 /** Reloads a feed once its stream starts, so that no row falls between the two. */
-function reloadOnConfirmation({ store, queryClient }) {
+function reloadOnConfirmation(runtime) {
+  const { store } = runtime;
   let previousFeeds = [];
   return store.sub(confirmedFeedsAtom, () => {
     const feeds = store.get(confirmedFeedsAtom);
     feeds
       .filter(feed => !previousFeeds.includes(feed))
-      .forEach(feed => reloadFeed(queryClient, feed));
+      .forEach(feed => reloadFeed(runtime, feed));
     previousFeeds = feeds;
   });
 }
@@ -56,7 +80,7 @@ export function startFeedSync(runtime) {
     controllers[feed] = createQueryController(queryClient, feed);
     const listeners = createFeedListeners(feed, {
       receiveChange: controllers[feed].receiveChange,
-      reloadFeed: () => reloadFeed(queryClient, feed),
+      reloadFeed: () => reloadFeed(runtime, feed),
     });
     return Object.entries(listeners).map(([eventName, listener]) =>
       realtime.on(eventName, listener),
@@ -67,8 +91,11 @@ export function startFeedSync(runtime) {
   return [
     ...stopFunctions,
     reloadOnConfirmation(runtime),
+    subscribeToResync(runtime, () =>
+      ACTIVITY_FEEDS.forEach(feed => fetchCachedFeed(runtime, feed)),
+    ),
     realtime.on(SERVER_EVENTS.actionChanged, () => {
-      reloadFeed(queryClient, 'for-you');
+      reloadFeed(runtime, 'for-you');
       queryClient.invalidateQueries({ queryKey: MOST_ACTIVE_QUERY_KEY });
     }),
   ];

@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { DEFAULT_PAGE_SIZE } from '@townbell/common/constants.js';
+import { DEFAULT_PAGE_SIZE, SECOND_MS } from '@townbell/common/constants.js';
 import { countNewItems } from '@townbell/common/feeds/feedState.js';
 import { MAX_BATCH_ROW_COUNT } from '@townbell/common/feeds/feedWindow.js';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 
-import { CACHED } from './cache';
-import { FEED_QUERY_KEYS, feedControllersAtom } from './feedSync';
+import { feedControllersAtom, getFeedQuery } from './feedSync';
 import { useSubscription } from './subscriptions';
+
+// In a surge one removal shortens the window on every phone at once. The next
+// frame refills it within this delay, so none of them requests a page.
+const LIVE_FILL_DELAY_MS = 3 * SECOND_MS;
 
 // At the top, one batch is enough: otherwise every phone would request a page
 // after every frame of a surge.
@@ -30,13 +33,7 @@ export function useFeed(feed) {
     error,
     isFetching,
     refetch,
-  } = useQuery({
-    ...CACHED,
-    queryKey: FEED_QUERY_KEYS[feed],
-    queryFn: controller.fetchFreshState,
-    // Sharing compares by index, so one new row would copy, and redraw, all the others.
-    structuralSharing: false,
-  });
+  } = useQuery(getFeedQuery(feed, controller));
   const {
     mutate: fetchNextPage,
     isPending: isFetchingNextPage,
@@ -48,11 +45,14 @@ export function useFeed(feed) {
     isWindowShort(state) &&
     !isFetchingNextPage &&
     !isFetchNextPageError;
+  const hasLiveRows = state?.items.length > 0 && !state.pending;
+  const fillDelayMs = hasLiveRows ? LIVE_FILL_DELAY_MS : 0;
   useEffect(() => {
     if (shouldFillWindow) {
-      fetchNextPage();
+      const fillTimer = setTimeout(fetchNextPage, fillDelayMs);
+      return () => clearTimeout(fillTimer);
     }
-  }, [shouldFillWindow, fetchNextPage]);
+  }, [shouldFillWindow, fillDelayMs, fetchNextPage]);
 
   return {
     data: state?.items,

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -9,11 +9,22 @@ import ActivityList from './ActivityList';
 import ConnectionPill from './ConnectionPill';
 import MostActive from './MostActive';
 
+/** Returns `value`, or while `isFrozen`, the last one from before that. */
+function useFrozenValue(value, isFrozen) {
+  const [frozenValue, setFrozenValue] = useState(value);
+  if (!isFrozen && frozenValue !== value) {
+    setFrozenValue(value);
+  }
+  return frozenValue;
+}
+
 const Community = ({ navigation }) => {
   const { refetch: refetchFeed, ...feed } = useFeed('community');
-  const { data: actions = [], refetch: refetchActions } = useMostActive({
+  const { data: ranking, refetch: refetchActions } = useMostActive({
     hasActivity: feed.data?.length > 0,
   });
+  // On iOS and Android, LegendList lets the rows move when its header's height changes.
+  const actions = useFrozenValue(ranking, feed.isScrolled) ?? [];
   const refetch = useCallback(
     options => Promise.all([refetchFeed(options), refetchActions(options)]),
     [refetchFeed, refetchActions],

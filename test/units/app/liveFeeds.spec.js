@@ -1,12 +1,13 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { SECOND_MS } from '@townbell/common/constants.js';
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 import { Provider } from 'jotai';
 
-import { CACHED } from '../../../src/store/cache';
 import { useActionCounters } from '../../../src/store/counters';
 import {
   FEED_QUERY_KEYS,
   feedControllersAtom,
+  getFeedQuery,
 } from '../../../src/store/feedSync';
 import { describeActivity } from '../../../src/utils/activityText';
 import { setUpTestPhone } from './support/testPhone';
@@ -64,33 +65,59 @@ test('subscriptions are sent again after a reconnect', () => {
   });
 });
 
-test('a removal reaches the stored page of a feed that is not on screen', async () => {
+describe('a hidden row leaves the stored page of an unopened feed', () => {
   const queryKey = FEED_QUERY_KEYS.community;
-  const rows = [
-    { id: 'narrowed', shownAt: '2027-01-02T00:00:00.000Z' },
-    { id: 'public', shownAt: '2027-01-01T00:00:00.000Z' },
-  ];
-  phone.api.handlers['GET /v1/feeds/community'] = () => ({
-    items: rows,
-    nextCursor: null,
-  });
-  const { community } = phone.runtime.store.get(feedControllersAtom);
-  await phone.runtime.queryClient.fetchQuery({
-    ...CACHED,
-    queryKey,
-    queryFn: community.fetchFreshState,
+  const hiddenRow = { id: 'hidden', shownAt: '2027-01-02T00:00:00.000Z' };
+  const publicRow = { id: 'public', shownAt: '2027-01-01T00:00:00.000Z' };
+
+  function serveRows(items) {
+    phone.api.handlers['GET /v1/feeds/community'] = () => ({
+      items,
+      nextCursor: null,
+    });
+  }
+
+  async function readStoredRows() {
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+    phone.restart();
+    return phone.runtime.queryClient.getQueryData(queryKey).items;
+  }
+
+  beforeEach(async () => {
+    serveRows([hiddenRow, publicRow]);
+    const { community } = phone.runtime.store.get(feedControllersAtom);
+    await phone.runtime.queryClient.fetchQuery(
+      getFeedQuery('community', community),
+    );
+    await readStoredRows();
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+    serveRows([publicRow]);
   });
 
-  phone.realtime.receive(SERVER_EVENTS.activityRemove, {
-    items: [{ feed: 'community', match: { id: 'narrowed' } }],
-    staleFeeds: [],
-  });
-  await jest.runOnlyPendingTimersAsync();
-  phone.restart();
+  test('on a removal', async () => {
+    phone.realtime.receive(SERVER_EVENTS.activityRemove, {
+      items: [{ feed: 'community', match: { id: hiddenRow.id } }],
+      staleFeeds: [],
+    });
 
-  expect(phone.runtime.queryClient.getQueryData(queryKey).items).toEqual([
-    rows[1],
-  ]);
+    expect(await readStoredRows()).toEqual([publicRow]);
+  });
+
+  test('when the server marks the feed stale', async () => {
+    phone.realtime.receive(SERVER_EVENTS.activityRemove, {
+      items: [],
+      staleFeeds: ['community'],
+    });
+
+    expect(await readStoredRows()).toEqual([publicRow]);
+  });
+
+  test('after a reconnect', async () => {
+    phone.realtime.disconnect();
+    phone.realtime.connect();
+
+    expect(await readStoredRows()).toEqual([publicRow]);
+  });
 });
 
 test.each([

@@ -12,9 +12,10 @@ import fc from 'fast-check';
 /** A controller on an in-memory feed. A page is read when it is requested. */
 async function openFeed(initialRowCount) {
   let rowCount = 0;
-  const feed = { rows: [], state: undefined };
+  const feed = { rows: [], state: undefined, requestCount: 0 };
 
   async function fetchPage({ cursor, limit }) {
+    feed.requestCount += 1;
     const [shownAt, id] = cursor ? JSON.parse(atob(cursor)) : [];
     const rows = feed.rows.filter(
       row => !cursor || compareFeedItems(row, { shownAt, id }) > 0,
@@ -118,6 +119,17 @@ test('a live list holds a bounded number of rows', async () => {
   }
 
   expect(feed.state.items).toEqual(feed.rows.slice(0, MAX_LIVE_ROW_COUNT));
+});
+
+test('a page that a surge frame overtakes is not requested again', async () => {
+  const feed = await openFeed(100);
+  feed.requestCount = 0;
+
+  const response = feed.loadNextPage();
+  feed.addRows(250);
+  await response;
+
+  expect(feed.requestCount).toBe(1);
 });
 
 describe('once scrolled', () => {
