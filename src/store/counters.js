@@ -29,11 +29,18 @@ export function useActionCounters(action) {
 }
 
 export function startCounterListener({ store, realtime }) {
+  const recordItems = items =>
+    items.forEach(counters =>
+      recordCounters(store, counters.actionId, counters),
+    );
   return [
-    realtime.on(SERVER_EVENTS.countersUpdate, ({ items }) => {
-      items.forEach(counters =>
-        recordCounters(store, counters.actionId, counters),
-      );
-    }),
+    realtime.on(SERVER_EVENTS.countersUpdate, ({ items }) =>
+      recordItems(items),
+    ),
+    realtime.on(SERVER_EVENTS.activityNew, batchesByFeed =>
+      recordItems(
+        Object.values(batchesByFeed).flatMap(batch => batch.counters),
+      ),
+    ),
   ];
 }

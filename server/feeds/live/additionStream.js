@@ -3,8 +3,10 @@ import { compareFeedItems } from '@townbell/common/feeds/ordering.js';
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { buildActivityView } from '../activityViews.js';
+import { findCounters } from '../counters.js';
 import { createAudienceIndex } from './audienceIndex.js';
 import {
+  collectIds,
   findChangedCompletionRows,
   findChangedRsvpRows,
 } from './changedRows.js';
@@ -27,11 +29,19 @@ function indexRows(rows, changes) {
   return index;
 }
 
-/** With `isTruncated`, the phone gets the rows after `items` by paging. */
-function buildBatch(entries) {
+/**
+ * With `isTruncated`, the phone gets the rows after `items` by paging. Rows bring
+ * their `counters` because in a surge counterStream gets only one turn a second.
+ */
+function buildBatch(entries, counters) {
+  const items = entries
+    .slice(0, MAX_BATCH_ROW_COUNT)
+    .map(entry => entry.activity);
+  const actionIds = collectIds(items, 'actionId');
   const skippedEntries = entries.slice(MAX_BATCH_ROW_COUNT);
   return {
-    items: entries.slice(0, MAX_BATCH_ROW_COUNT).map(entry => entry.activity),
+    items,
+    counters: counters.filter(({ actionId }) => actionIds.includes(actionId)),
     isTruncated: skippedEntries.length > 0,
     skippedCount: skippedEntries.filter(entry => entry.isNew).length,
   };
@@ -39,10 +49,11 @@ function buildBatch(entries) {
 
 async function buildFrames(context, changes) {
   const { database } = context;
-  const [publicRows, friendRows, rsvpRows] = await Promise.all([
+  const [publicRows, friendRows, rsvpRows, counters] = await Promise.all([
     findChangedCompletionRows(database, 'community', changes),
     findChangedCompletionRows(database, 'friends', changes),
     findChangedRsvpRows(database, changes),
+    findCounters(database, collectIds(changes, 'actionId')),
   ]);
   if (publicRows.length + friendRows.length + rsvpRows.length === 0) {
     return [];
@@ -63,7 +74,7 @@ async function buildFrames(context, changes) {
     const batches = listIndexes(socket)
       .map(([feed, index]) => [
         feed,
-        buildBatch(index.listItems(socket.data.userId)),
+        buildBatch(index.listItems(socket.data.userId), counters),
       ])
       .filter(([, batch]) => batch.items.length > 0);
     return batches.length > 0 ? Object.fromEntries(batches) : null;

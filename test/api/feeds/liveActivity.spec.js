@@ -205,6 +205,25 @@ test('narrowing one of two calls leaves a row with one call', async () => {
   expect(items[0].replacement.methodCounts).toEqual({ call: 1 });
 });
 
+test("a new row brings its action's counters", async () => {
+  await scenario.signPetition('private', scenario.friend);
+  const { socket } = await scenario.openViewer(scenario.stranger);
+  const actionId = scenario.action.id;
+
+  await scenario.signPetition('public');
+  const { community } = await socket.waitForPayload(
+    SERVER_EVENTS.activityNew,
+    batches => batches.community.items.some(item => item.actionId === actionId),
+  );
+
+  expect(community.counters).toContainEqual({
+    actionId,
+    completionCount: 2,
+    signerCount: 2,
+    counterVersion: 4,
+  });
+});
+
 test('a burst is sent as bounded frames that account for every row', async () => {
   const users = await Promise.all(
     Array.from({ length: 60 }, () => createUser(server)),

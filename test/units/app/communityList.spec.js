@@ -44,7 +44,12 @@ function receiveNewRows(count) {
   const items = rows.slice(0, Math.min(count, MAX_BATCH_ROW_COUNT));
   const skippedCount = count - items.length;
   return receiveFrame(SERVER_EVENTS.activityNew, {
-    community: { items, isTruncated: skippedCount > 0, skippedCount },
+    community: {
+      items,
+      counters: [],
+      isTruncated: skippedCount > 0,
+      skippedCount,
+    },
   });
 }
 

@@ -52,6 +52,21 @@ test('a late counter update does not move the number back', () => {
   expect(result.current.completionCount).toBe(9);
 });
 
+test('the counters of a row batch move the number', () => {
+  const { result } = renderCounters();
+  const counters = [
+    { actionId: ACTION.id, completionCount: 9, counterVersion: 9 },
+  ];
+
+  act(() => {
+    phone.realtime.receive(SERVER_EVENTS.activityNew, {
+      community: { items: [], counters },
+    });
+  });
+
+  expect(result.current.completionCount).toBe(9);
+});
+
 test('subscriptions are sent again after a reconnect', () => {
   renderCounters();
   phone.realtime.disconnect();
