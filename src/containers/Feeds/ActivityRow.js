@@ -24,20 +24,19 @@ const ActivityRow = ({ activity, isOwn, onSelectPerson }) => {
 
   return (
     <View style={styles.row}>
-      {isOwn ? (
-        <View style={styles.avatar}>
-          <Avatar name={displayName} />
-        </View>
-      ) : (
-        <TouchableRipple
-          role="button"
-          aria-label={`Options for ${displayName}`}
-          borderless
-          onPress={selectPerson}
-          style={styles.avatar}>
-          <Avatar name={displayName} />
-        </TouchableRipple>
-      )}
+      <View style={styles.avatar}>
+        <Avatar name={displayName} />
+        {!isOwn && (
+          <TouchableRipple
+            role="button"
+            aria-label={`Options for ${displayName}`}
+            borderless
+            onPress={selectPerson}
+            style={[StyleSheet.absoluteFill, styles.avatarButton]}>
+            <View />
+          </TouchableRipple>
+        )}
+      </View>
       <TouchableRipple
         role="button"
         borderless
@@ -73,7 +72,8 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_MARGIN - 4,
     paddingRight: SCREEN_MARGIN - 8,
   },
-  avatar: { marginTop: 8, padding: 4, borderRadius: MIN_TOUCH_SIZE / 2 },
+  avatar: { marginTop: 8, padding: 4 },
+  avatarButton: { borderRadius: MIN_TOUCH_SIZE / 2 },
   subject: { flex: 1, borderRadius: 12 },
   content: { minHeight: 64, flexDirection: 'row', gap: 12, padding: 8 },
   texts: { flex: 1 },

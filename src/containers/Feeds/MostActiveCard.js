@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount, formatQuantity } from '@townbell/common/text.js';
+import { formatCount } from '@townbell/common/text.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
@@ -14,16 +14,17 @@ const MostActiveCard = ({ action }) => {
   const rise = action.hourlyRise + completionCount - action.completionCount;
   const riseText =
     rise > 0 ? `+${formatCount(rise)} this hour` : 'Quiet this hour';
-  const totalText = `${formatQuantity(completionCount, 'person', 'people')} took action`;
 
   return (
     <Card
-      aria-label={`${action.title}. ${totalText}. ${riseText}`}
       onPress={() => navigation.navigate('Action', { actionId: action.id })}
       style={styles.card}>
       <View style={styles.texts}>
         <Text variant="headlineMedium" style={{ color: colors.primary }}>
-          {formatCount(completionCount)}
+          {formatCount(completionCount)}{' '}
+          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+            {completionCount === 1 ? 'person' : 'people'}
+          </Text>
         </Text>
         <Text variant="labelLarge" numberOfLines={2}>
           {action.title}

@@ -48,13 +48,14 @@ const PersonRow = ({ person, description }) => {
         <View style={styles.answers}>
           <ButtonRow>
             <Button
+              variant="tonal"
               aria-label={`Accept ${displayName}`}
               disabled={isDisabled}
               onPress={actions.acceptRequest}>
               Accept
             </Button>
             <Button
-              variant="tonal"
+              variant="text"
               aria-label={`Decline ${displayName}`}
               disabled={isDisabled}
               onPress={actions.declineRequest}>
