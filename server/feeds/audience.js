@@ -82,6 +82,7 @@ export function selectRowCandidates(feed) {
 /**
  * Selects the row, if any, that `feed` shows for the `user_id` and `action_id` of
  * `outerTable`. Its earliest shown completion, `source_id`, gives it its position.
+ * The last LIMIT keeps the joins as index lookups inside a caller's LATERAL.
  */
 export function selectCompletionActivity(feed, outerTable) {
   return sql`
