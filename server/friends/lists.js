@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { empty, sql } from '../platform/database.js';
 import { buildPage } from '../platform/paging.js';
+import { selectFriendIds } from './relationships.js';
 
 const MAX_CURSOR_NAME_LENGTH = 40;
 
@@ -14,10 +15,7 @@ export const personSortKeySchema = z.tuple([
 
 function selectRelatedIds(userId, relationship) {
   const statementByRelationship = {
-    friend: sql`
-      SELECT addressee_id FROM friendships WHERE requester_id = ${userId} AND status = 'accepted'
-      UNION ALL
-      SELECT requester_id FROM friendships WHERE addressee_id = ${userId} AND status = 'accepted'`,
+    friend: selectFriendIds(userId),
     incoming: sql`
       SELECT requester_id FROM friendships WHERE addressee_id = ${userId} AND status = 'pending'`,
     // Includes declined requests, because declining is silent.

@@ -2,6 +2,7 @@ import { createNewYorkDelegation } from '../../support/fixtures/officials.js';
 import { createUser } from '../../support/fixtures/users.js';
 import {
   ALLOWED_ROLES_BY_ACCESS,
+  listRouteNames,
   prepareRoute,
   ROLES,
   ROUTES,
@@ -17,17 +18,6 @@ beforeAll(async () => {
   // The last admin cannot delete their account.
   await createUser(server, { role: 'admin' });
 });
-
-function listRouteNames(router) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (handle.stack) {
-      return listRouteNames(handle);
-    }
-    return Object.keys(route?.methods ?? {}).map(
-      method => `${method.toUpperCase()} ${route.path}`,
-    );
-  });
-}
 
 function getExpectedStatus({ access, successStatus }, role) {
   if (ALLOWED_ROLES_BY_ACCESS[access].includes(role)) {

@@ -71,3 +71,14 @@ export function sendRouteRequest(client, route, { params, query = {}, body }) {
   const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
   return client[method.toLowerCase()](path, body).query(query);
 }
+
+export function listRouteNames(router) {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (handle.stack) {
+      return listRouteNames(handle);
+    }
+    return Object.keys(route?.methods ?? {}).map(
+      method => `${method.toUpperCase()} ${route.path}`,
+    );
+  });
+}
