@@ -1,4 +1,5 @@
 // The audience rule. Pages and socket frames are both built from this file.
+import { selectBlockedIds, selectFriendIds } from '../friends/relationships.js';
 import { raw, sql } from '../platform/database.js';
 
 const AUDIENCES = {
@@ -21,32 +22,10 @@ export const IS_LISTED_ACTION = sql`actions.state IN ('published', 'closed')`;
 export const IS_LISTED_EVENT = sql`events.status = 'published'`;
 
 /**
- * Selects the users who share the Friends feed with `userId`. The relation is
- * symmetric: pages pass the viewer and frames pass the author.
- */
-export function selectFriendIds(userId) {
-  return sql`
-    SELECT addressee_id AS id FROM friendships
-    WHERE requester_id = ${userId} AND status = 'accepted'
-    UNION ALL
-    SELECT requester_id FROM friendships
-    WHERE addressee_id = ${userId} AND status = 'accepted'`;
-}
-
-/**
- * Selects the users who share no Community rows with `userId`; also symmetric.
- * A block deletes the friendship, so the Friends feed needs no such check.
- */
-export function selectBlockedIds(userId) {
-  return sql`
-    SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${userId}
-    UNION ALL
-    SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}`;
-}
-
-/**
  * Selects who may get a frame about the rows of `authorId` in `feed`, as JSON:
- * `{ onlyUserIds }` or `{ exceptUserIds }`.
+ * `{ onlyUserIds }` or `{ exceptUserIds }`. Both relations are symmetric, so pages
+ * read them from the viewer's side. A block deletes the friendship, so the Friends
+ * feed needs no check for blocks.
  */
 export function selectAudience(feed, authorId) {
   return feed === 'friends'
