@@ -58,7 +58,7 @@ const QueryList = ({
         <View style={hasCards && styles.card}>{renderItem(item)}</View>
       )}
       recycleItems={false}
-      estimatedItemSize={hasCards ? 180 : 72}
+      estimatedItemSize={hasCards ? 150 : 72}
       ListHeaderComponent={header}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
       ListFooterComponent={<ListFooter query={query} />}

@@ -9,11 +9,13 @@ import Icon from '../../components/Icon';
 import SecondaryText from '../../components/SecondaryText';
 import { FONTS, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme';
 import { describeActivity, getActivityIcon } from '../../utils/activityText';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 /** The text opens the action or event; another person's avatar calls `onSelectPerson`. */
 const ActivityRow = ({ activity, isOwn, onSelectPerson }) => {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { userId, displayName, actionId, eventId } = activity;
 
   const openSubject = () =>
@@ -26,6 +28,7 @@ const ActivityRow = ({ activity, isOwn, onSelectPerson }) => {
     <View style={styles.row}>
       <View style={styles.avatar}>
         <Avatar name={displayName} />
+        {/* A sibling, so that the initials are not the button's visible label. */}
         {!isOwn && (
           <TouchableRipple
             role="button"
@@ -43,15 +46,15 @@ const ActivityRow = ({ activity, isOwn, onSelectPerson }) => {
         onPress={openSubject}
         onLongPress={isOwn ? undefined : selectPerson}
         style={styles.subject}>
-        <View style={styles.content}>
-          <View style={styles.texts}>
+        <View style={isTextLarge ? styles.stackedContent : styles.content}>
+          <View style={!isTextLarge && styles.texts}>
             <Text variant="bodyLarge">
               <Text style={FONTS.bold}>{displayName}</Text>{' '}
               {describeActivity(activity)}
             </Text>
             <SecondaryText numberOfLines={2}>{activity.title}</SecondaryText>
           </View>
-          <View style={styles.details}>
+          <View style={isTextLarge ? styles.detailLine : styles.details}>
             <Age date={activity.shownAt} />
             <Icon
               name={getActivityIcon(activity)}
@@ -78,6 +81,8 @@ const styles = StyleSheet.create({
   content: { minHeight: 64, flexDirection: 'row', gap: 12, padding: 8 },
   texts: { flex: 1 },
   details: { alignItems: 'flex-end', gap: 4, paddingTop: 4 },
+  stackedContent: { padding: 8 },
+  detailLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });
 
 export default memo(ActivityRow);

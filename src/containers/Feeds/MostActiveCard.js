@@ -6,10 +6,13 @@ import { Text, useTheme } from 'react-native-paper';
 
 import Card from '../../components/Card';
 import { useActionCounters } from '../../store/counters';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
+import SecondaryText from '../../components/SecondaryText';
 
 const MostActiveCard = ({ action }) => {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { completionCount } = useActionCounters(action);
   const rise = action.hourlyRise + completionCount - action.completionCount;
   const riseText =
@@ -21,12 +24,12 @@ const MostActiveCard = ({ action }) => {
       style={styles.card}>
       <View style={styles.texts}>
         <Text variant="headlineMedium" style={{ color: colors.primary }}>
-          {formatCount(completionCount)}{' '}
-          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-            {completionCount === 1 ? 'person' : 'people'}
-          </Text>
+          {formatCount(completionCount)}
+          <SecondaryText>
+            {completionCount === 1 ? ' person' : ' people'}
+          </SecondaryText>
         </Text>
-        <Text variant="labelLarge" numberOfLines={2}>
+        <Text variant="labelLarge" numberOfLines={isTextLarge ? 4 : 2}>
           {action.title}
         </Text>
         <Text

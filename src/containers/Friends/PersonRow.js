@@ -10,12 +10,14 @@ import { useIsOffline } from '../../store/reachability';
 import { useRelationshipActions } from '../../store/relationshipActions';
 import { SCREEN_MARGIN } from '../../theme';
 import PersonMenu from './PersonMenu';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 const PersonRow = ({ person, description }) => {
   const { displayName, relationship } = person;
   const actions = useRelationshipActions(person);
   const isDisabled = useIsOffline() || actions.isPending;
   const requestProfile = useProfilePrompt();
+  const isTextLarge = useIsTextLarge();
 
   const addFriend = async () => {
     if (await requestProfile()) {
@@ -45,7 +47,7 @@ const PersonRow = ({ person, description }) => {
         }
       />
       {relationship === 'incoming' && (
-        <View style={styles.answers}>
+        <View style={[styles.answers, !isTextLarge && styles.avatarIndent]}>
           <ButtonRow>
             <Button
               variant="tonal"
@@ -70,7 +72,8 @@ const PersonRow = ({ person, description }) => {
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', marginRight: -12 },
-  answers: { paddingLeft: 68, paddingRight: SCREEN_MARGIN, paddingBottom: 8 },
+  answers: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  avatarIndent: { marginLeft: 52 },
 });
 
 export default PersonRow;
