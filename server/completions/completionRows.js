@@ -129,11 +129,13 @@ export function announceCompletionRows({ announcer }, rows) {
       actionId: row.actionId,
       participantId: row.participantId,
       previousVisibility: row.previousVisibility ?? undefined,
+      relationships: row.relationships,
     });
   }
 }
 
 export function convertToCompletion(row) {
-  const { participantId, previousVisibility, ...completion } = row;
+  const { participantId, previousVisibility, relationships, ...completion } =
+    row;
   return completion;
 }

@@ -1,3 +1,5 @@
+import { lockActiveUser } from '../accounts/users.js';
+import { findRelationships } from '../friends/relationships.js';
 import { sql } from '../platform/database.js';
 import { ApiError, requireFound } from '../platform/errors.js';
 import {
@@ -29,7 +31,10 @@ export async function insertCompletion(context, transaction, completion) {
   return convertToCompletion(rows[0]);
 }
 
-/** Applies the given changes to the rows that match `condition` and returns them. */
+/**
+ * Applies the given changes to the rows that match `condition` and returns them.
+ * To change `visibility`, the caller holds lockActiveUser.
+ */
 export async function updateCompletions(
   context,
   transaction,
@@ -55,7 +60,13 @@ export async function updateCompletions(
       public_shown_at = coalesce(public_shown_at, ${publicShownAt})
     FROM previous WHERE id = previous_id
     RETURNING ${COMPLETION_COLUMNS}, participant_id,
-      nullif(previous_visibility, visibility) AS previous_visibility`);
+      CASE WHEN friends_shown_at IS NOT NULL THEN nullif(previous_visibility, visibility) END
+        AS previous_visibility`);
+  for (const row of rows) {
+    if (row.previousVisibility) {
+      row.relationships = await findRelationships(transaction, row.userId);
+    }
+  }
   transaction.onCommit(() => announceCompletionRows(context, rows));
   return rows.map(convertToCompletion);
 }
@@ -85,13 +96,16 @@ export async function setCompletionVisibility(
   context,
   { userId, completionId, visibility },
 ) {
-  const [completion] = await context.database.runTransaction(transaction =>
-    updateCompletions(
-      context,
-      transaction,
-      sql`user_id = ${userId} AND (id = ${completionId} OR ${completionId} = ANY(redial_ids))`,
-      { visibility },
-    ),
+  const [completion] = await context.database.runTransaction(
+    async transaction => {
+      await lockActiveUser(transaction, userId);
+      return updateCompletions(
+        context,
+        transaction,
+        sql`user_id = ${userId} AND (id = ${completionId} OR ${completionId} = ANY(redial_ids))`,
+        { visibility },
+      );
+    },
   );
   return requireFound(completion);
 }

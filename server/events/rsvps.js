@@ -1,6 +1,8 @@
 import { countFreeSeats } from '@townbell/common/events.js';
 
 import { lockActiveUser } from '../accounts/users.js';
+import { findRelationships } from '../friends/relationships.js';
+import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 import { ApiError } from '../platform/errors.js';
 import { lockEvent, PUBLIC_EVENT_STATUSES, requirePhase } from './eventRows.js';
@@ -24,13 +26,24 @@ function upsertRsvp(transaction, { eventId, userId, status, now }) {
     RETURNING ${RSVP_COLUMNS}`);
 }
 
+async function announceCancellation({ announcer }, transaction, user, rsvpId) {
+  const relationships = await findRelationships(transaction, user.id);
+  transaction.onCommit(() =>
+    announcer.announce(ANNOUNCEMENTS.rsvpCancelled, {
+      rsvpId,
+      previousVisibility: user.visibilityDefault,
+      relationships,
+    }),
+  );
+}
+
 /**
  * Sets the user's RSVP and returns it. "going" becomes "waitlist" when the event
  * is full. Repeating a request changes nothing, including the waitlist position.
  */
 export function setRsvp(context, userId, eventId, requestedStatus) {
   return context.database.runTransaction(async transaction => {
-    await lockActiveUser(transaction, userId);
+    const user = await lockActiveUser(transaction, userId);
     const event = await lockEvent(transaction, eventId);
     if (!PUBLIC_EVENT_STATUSES.includes(event.status)) {
       throw new ApiError('not_found');
@@ -58,6 +71,9 @@ export function setRsvp(context, userId, eventId, requestedStatus) {
       newStatus,
     });
     await promoteWaitlist(context, transaction, updatedEvent);
+    if (oldRsvp && newStatus === 'cancelled') {
+      await announceCancellation(context, transaction, user, rsvp.id);
+    }
     return rsvp;
   });
 }

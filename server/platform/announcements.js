@@ -12,7 +12,8 @@ export const ANNOUNCEMENTS = {
   authorErased: 'authorErased',
   /**
    * `{ userId, actionId, participantId, completionId }`: a completion was added
-   * or changed. A change of visibility also has `previousVisibility`.
+   * or changed. A change of visibility also has `previousVisibility` and the
+   * author's `relationships` at that moment (see findRelationships).
    */
   completionChanged: 'completionChanged',
   /** `{ eventId }`: edited after publishing, cancelled or removed. */
@@ -21,6 +22,8 @@ export const ANNOUNCEMENTS = {
   followChanged: 'followChanged',
   /** `{ userIds }`: the friendship or a block between two users changed. */
   relationshipChanged: 'relationshipChanged',
+  /** `{ rsvpId, previousVisibility, relationships }`, as in completionChanged. */
+  rsvpCancelled: 'rsvpCancelled',
   /** `{ userId, eventId, rsvpId }`: an RSVP was added or changed. */
   rsvpChanged: 'rsvpChanged',
   /** `{ userId, isRenamed? }`: name or default visibility changed, suspended or deleted. */

@@ -36,37 +36,47 @@ export function findChangedRsvpRows(database, changes) {
     FROM (${RSVP_ACTIVITIES}) activity WHERE id = ANY(${collectIds(changes, 'rsvpId')})`);
 }
 
+/** SQL table `previous`: the visibility and relationships just before each of `changes`. */
+function selectPreviousStates(changes) {
+  return sql`
+    unnest(
+      ${changes.map(change => change.completionId ?? change.rsvpId)}::uuid[],
+      ${changes.map(change => change.previousVisibility)}::text[],
+      ${changes.map(change => change.relationships)}::json[]
+    ) AS previous (id, visibility, relationships)`;
+}
+
 /**
- * Returns `{ activityId, authorId, audience }` for each row from which `feed` lost
+ * Returns `{ activityId, audience, snapshots }` for each row from which `feed` lost
  * a completion, joined to what remains of that row (null columns if nothing does).
+ * `snapshots` holds the `relationships` of each change to the row.
  */
 export function findNarrowedRows(database, feed, changes) {
-  const narrowings = changes.filter(change => change.previousVisibility);
+  const narrowings = changes.filter(change => change.completionId);
   return database.query(sql`
     WITH changed AS (
-      SELECT DISTINCT participant_id, user_id, action_id
-      FROM unnest(
-        ${narrowings.map(change => change.completionId)}::uuid[],
-        ${narrowings.map(change => change.previousVisibility)}::text[]
-      ) AS previous (id, visibility)
+      SELECT participant_id, user_id, action_id, json_agg(previous.relationships) AS snapshots
+      FROM ${selectPreviousStates(narrowings)}
       JOIN completions ON completions.id = previous.id
       JOIN actions ON actions.id = completions.action_id
       WHERE ${matchSharedCompletion(feed, raw('previous.visibility'))}
         AND NOT ${matchSharedCompletion(feed)} AND ${IS_LISTED_ACTION} AND user_id IS NOT NULL
+      GROUP BY participant_id, user_id, action_id
     )
-    SELECT activity.*, changed.participant_id AS activity_id, changed.user_id AS author_id,
+    SELECT activity.*, changed.participant_id AS activity_id, changed.snapshots,
       ${selectAudience(feed, raw('changed.user_id'))} AS audience
     FROM changed LEFT JOIN LATERAL (${selectCompletionActivity(feed, raw('changed'))}) activity ON true`);
 }
 
-/** Returns `{ activityId, authorId, audience }` for cancelled RSVPs that friends saw. */
+/** Returns `{ activityId, audience, snapshots }` for cancelled RSVPs that friends saw. */
 export function findCancelledRsvps(database, changes) {
+  const cancellations = changes.filter(change => change.rsvpId);
   return database.query(sql`
-    SELECT rsvps.id AS activity_id, rsvps.user_id AS author_id,
+    SELECT rsvps.id AS activity_id, json_build_array(previous.relationships) AS snapshots,
       ${selectAudience('friends', raw('rsvps.user_id'))} AS audience
-    FROM rsvps
+    FROM ${selectPreviousStates(cancellations)}
+    JOIN rsvps ON rsvps.id = previous.id
     JOIN users ON users.id = rsvps.user_id
     JOIN events ON events.id = rsvps.event_id
-    WHERE rsvps.id = ANY(${collectIds(changes, 'rsvpId')})
-      AND rsvps.status = 'cancelled' AND ${IS_SHARED_RSVP}`);
+    WHERE previous.visibility <> 'private' AND rsvps.status = 'cancelled' AND ${IS_SHARED_RSVP}`);
 }

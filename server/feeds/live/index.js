@@ -20,19 +20,21 @@ export function startLiveFeeds(context) {
   announcer.subscribe(ANNOUNCEMENTS.completionChanged, payloads => {
     const visibilityChanges = payloads
       .filter(payload => payload.previousVisibility)
-      .map(({ completionId, previousVisibility }) => ({
+      .map(({ completionId, previousVisibility, relationships }) => ({
         completionId,
         previousVisibility,
+        relationships,
       }));
     enqueueChanges(removalStream, visibilityChanges);
     enqueueChanges(additionStream, payloads);
     enqueueChanges(counterStream, payloads);
   });
-  announcer.subscribe(ANNOUNCEMENTS.rsvpChanged, payloads => {
-    const changes = payloads.map(({ rsvpId }) => ({ rsvpId }));
-    enqueueChanges(removalStream, changes);
-    enqueueChanges(additionStream, changes);
-  });
+  announcer.subscribe(ANNOUNCEMENTS.rsvpChanged, payloads =>
+    enqueueChanges(additionStream, payloads),
+  );
+  announcer.subscribe(ANNOUNCEMENTS.rsvpCancelled, payloads =>
+    enqueueChanges(removalStream, payloads),
+  );
   announcer.subscribe(ANNOUNCEMENTS.userChanged, payloads => {
     const changes = payloads.map(({ userId, isRenamed }) => ({
       authorId: userId,

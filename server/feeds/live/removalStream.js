@@ -30,9 +30,10 @@ async function buildFrames(context, changes) {
 }
 
 /**
- * Takes rows off phones. A change is `{ completionId, previousVisibility }`,
- * `{ rsvpId }`, `{ userIds }`, `{ authorId }`, `{ erasedAuthor }`, `{ actionId }`
- * or `{ eventId }`. None is skipped: those past `maxBatchSize` wait a turn.
+ * Takes rows off phones. A change is `{ completionId }` or `{ rsvpId }`, both with
+ * `previousVisibility` and `relationships`, or `{ userIds }`, `{ authorId }`,
+ * `{ erasedAuthor }`, `{ actionId }` or `{ eventId }`. None is skipped: those
+ * past `maxBatchSize` wait a turn.
  */
 export const removalStream = {
   eventName: SERVER_EVENTS.activityRemove,

@@ -14,32 +14,26 @@ import {
   findNarrowedRows,
 } from './changedRows.js';
 
-function listChangedPairs(changes) {
-  return changes
-    .filter(change => change.userIds)
-    .flatMap(({ userIds: [firstId, secondId] }) => [
-      { viewerId: firstId, authorId: secondId },
-      { viewerId: secondId, authorId: firstId },
-    ]);
-}
-
-// A viewer who was befriended or unblocked after the row was hidden never saw
-// it. findRelationshipRemovals makes such a viewer reload instead.
-function excludeChangedViewers({ authorId, audience }, changes) {
-  const viewerIds = listChangedPairs(changes)
-    .filter(pair => pair.authorId === authorId)
-    .map(pair => pair.viewerId);
-  return audience.onlyUserIds
-    ? {
-        onlyUserIds: audience.onlyUserIds.filter(id => !viewerIds.includes(id)),
-      }
-    : { exceptUserIds: [...audience.exceptUserIds, ...viewerIds] };
+/**
+ * Limits the current `audience` to those who, by one of the `snapshots`, saw the row
+ * when it was hidden. A viewer who was befriended or unblocked since then never did.
+ */
+function excludeLaterViewers({ audience, snapshots }) {
+  const wasFriend = id =>
+    snapshots.some(({ friendIds }) => friendIds.includes(id));
+  const wasAlwaysBlocked = id =>
+    snapshots.every(({ blockedIds }) => blockedIds.includes(id));
+  if (audience.onlyUserIds) {
+    return { onlyUserIds: audience.onlyUserIds.filter(wasFriend) };
+  }
+  const blockedIds = snapshots[0].blockedIds.filter(wasAlwaysBlocked);
+  return { exceptUserIds: [...audience.exceptUserIds, ...blockedIds] };
 }
 
 async function findRowRemovals(database, changes) {
   const buildEntries = (feed, rows) =>
     rows.map(row => ({
-      audience: excludeChangedViewers(row, changes),
+      audience: excludeLaterViewers(row),
       removal: {
         feed,
         match: { id: row.activityId },

@@ -1,6 +1,6 @@
+import { jest } from '@jest/globals';
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
-import { removalStream } from '../../../server/feeds/live/removalStream.js';
 import { sendSubscriptions } from '../../support/feedClient.js';
 import { createEvent, sendRsvp } from '../../support/fixtures/events.js';
 import {
@@ -22,6 +22,16 @@ const NO_FRAMES = { activities: [], removals: [] };
 
 const server = setUpTestServer();
 const scenario = setUpFeedScenario(server);
+
+/** Runs `write` and returns a function that delivers its announcements late. */
+async function delayAnnouncements(write) {
+  const { announcer } = server.context;
+  const announce = jest.spyOn(announcer, 'announce').mockReturnValue();
+  await write();
+  const { calls } = announce.mock;
+  announce.mockRestore();
+  return () => calls.forEach(call => announcer.announce(...call));
+}
 
 describe('no row or removal reaches', () => {
   test('a stranger for a friends-only row, even when it is narrowed', async () => {
@@ -87,20 +97,63 @@ describe('no row or removal reaches', () => {
 
   test('a new friend for a row that was narrowed just before', async () => {
     const { author, stranger } = scenario;
-    const completion = await scenario.signPetition('friends');
-    await changeVisibility(author, completion, 'private');
     const viewer = await scenario.openViewer(stranger);
-    await scenario.takeFrames(viewer);
+    const completion = await scenario.signPetition('friends');
+
+    const deliverAnnouncements = await delayAnnouncements(() =>
+      changeVisibility(author, completion, 'private'),
+    );
     await createFriendship(server, author, stranger);
+    deliverAnnouncements();
 
-    const frames = await removalStream.buildFrames(server.context, [
-      { completionId: completion.id, previousVisibility: 'friends' },
-      { userIds: [author.id, stranger.id] },
-    ]);
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
 
-    expect(frames.map(frame => frame.payload)).toEqual([
-      { items: [], staleFeeds: ['community', 'friends'] },
-    ]);
+  test('an unblocked viewer for a row that was narrowed just before', async () => {
+    const { author, stranger } = scenario;
+    await createBlock(server, author, stranger);
+    const viewer = await scenario.openViewer(stranger);
+    const completion = await scenario.signPetition('public');
+
+    const deliverAnnouncements = await delayAnnouncements(() =>
+      changeVisibility(author, completion, 'private'),
+    );
+    await author.delete(`/v1/blocks/${stranger.id}`).expect(204);
+    await scenario.takeFrames(viewer);
+    deliverAnnouncements();
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a new friend for an RSVP that was cancelled just before', async () => {
+    const { author, stranger } = scenario;
+    const event = await createEvent(server, scenario.publisher);
+    const viewer = await scenario.openViewer(stranger);
+    await sendRsvp(author, event, 'going');
+
+    const deliverAnnouncements = await delayAnnouncements(() =>
+      sendRsvp(author, event, 'cancelled'),
+    );
+    await createFriendship(server, author, stranger);
+    deliverAnnouncements();
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
+  });
+
+  test('a friend for an RSVP that was cancelled just before its user stopped being private', async () => {
+    const { author, friend } = scenario;
+    await author.patch('/v1/me', { visibilityDefault: 'private' });
+    const event = await createEvent(server, scenario.publisher);
+    const viewer = await scenario.openViewer(friend);
+    await sendRsvp(author, event, 'going');
+
+    const deliverAnnouncements = await delayAnnouncements(() =>
+      sendRsvp(author, event, 'cancelled'),
+    );
+    await author.patch('/v1/me', { visibilityDefault: 'friends' });
+    deliverAnnouncements();
+
+    expect(await scenario.takeFrames(viewer)).toEqual(NO_FRAMES);
   });
 
   test('a stranger when the author of a public row changes their default visibility', async () => {
