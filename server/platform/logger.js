@@ -1,5 +1,12 @@
 import pino from 'pino';
 
+// Lines are written when `minLength` bytes are buffered, or every `periodicFlush` ms.
+const DESTINATION_OPTIONS = {
+  sync: false,
+  minLength: 4096,
+  periodicFlush: 100,
+};
+
 // PostgreSQL and SMTP errors quote user data in their messages, so only the
 // error's identifiers and stack frames are logged.
 function serializeError(error) {
@@ -13,6 +20,8 @@ function serializeError(error) {
 }
 
 /** Log errors as `logger.error({ error }, 'What failed')`. */
-export function createLogger(destination = pino.destination({ sync: false })) {
+export function createLogger(
+  destination = pino.destination(DESTINATION_OPTIONS),
+) {
   return pino({ serializers: { error: serializeError } }, destination);
 }
