@@ -9,7 +9,12 @@ const PING_INTERVAL_MS = 2 * SECOND_MS;
  * connection. Any failure ends the connection, and the adapter then opens
  * another. `onListening` runs once LISTEN has taken effect.
  */
-export async function connectListener({ pool, logger, onListening }) {
+export async function connectListener({
+  pool,
+  logger,
+  onListening,
+  getAdapterId,
+}) {
   const client = await pool.connect();
   let isReleased = false;
 
@@ -30,8 +35,21 @@ export async function connectListener({ pool, logger, onListening }) {
   // The adapter abandons a dropped client without releasing its pool slot.
   client.once('end', release);
 
+  // The adapter would fetch and decode its own attachments before discarding them.
+  function isOwnNotification(notification) {
+    return notification.payload.startsWith(`{"uid":"${getAdapterId()}"`);
+  }
+
+  function addListener(eventName, listener) {
+    client.on(eventName, event => {
+      if (eventName !== 'notification' || !isOwnNotification(event)) {
+        listener(event);
+      }
+    });
+  }
+
   return {
-    on: (eventName, listener) => client.on(eventName, listener),
+    on: addListener,
     removeAllListeners: eventName => client.removeAllListeners(eventName),
     // A rejection as well as "end" would make the adapter reconnect twice.
     query: text => client.query(text).then(onListening, release),

@@ -21,6 +21,7 @@ const RETRY_TIMEOUT_MS = MINUTE_MS;
 export function createSocketAdapter({
   databaseUrl,
   logger,
+  getAdapterId,
   onListening,
   onError,
 }) {
@@ -63,7 +64,8 @@ export function createSocketAdapter({
 
   const adapter = createAdapter(
     {
-      connect: () => connectListener({ pool, logger, onListening }),
+      connect: () =>
+        connectListener({ pool, logger, onListening, getAdapterId }),
       query: trackQuery,
     },
     {

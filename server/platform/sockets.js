@@ -22,6 +22,7 @@ export async function createSocketServer({ settings, database, logger }) {
   const { adapter, close: closeAdapter } = createSocketAdapter({
     databaseUrl: settings.databaseUrl,
     logger,
+    getAdapterId: () => io.sockets.adapter.uid,
     onListening: () => adapterEvents.emit('listening'),
     onError: () => resyncLocalSockets(io),
   });

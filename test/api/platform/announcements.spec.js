@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { ANNOUNCEMENTS } from '../../../server/platform/announcements.js';
 import { sql } from '../../../server/platform/database.js';
 import { createUser } from '../../support/fixtures/users.js';
@@ -23,6 +25,26 @@ test('an announcement reaches a subscriber on another server', async () => {
   await waitUntil(() => payloads.length > 0).finally(otherServer.stop);
 
   expect(payloads).toEqual([{ userId: user.id }]);
+});
+
+test('a burst too large for one NOTIFY reaches another server', async () => {
+  const otherServer = await startTestServer({
+    databaseUrl: server.databaseUrl,
+  });
+  const expectedPayloads = Array.from({ length: 500 }, () => ({
+    userId: randomUUID(),
+  }));
+  const payloads = [];
+  otherServer.context.announcer.subscribe(ANNOUNCEMENTS.userChanged, batch =>
+    payloads.push(...batch),
+  );
+
+  expectedPayloads.forEach(payload =>
+    server.context.announcer.announce(ANNOUNCEMENTS.userChanged, payload),
+  );
+  await waitUntil(() => payloads.length > 0).finally(otherServer.stop);
+
+  expect(payloads).toEqual(expectedPayloads);
 });
 
 test('sockets are closed for a resync when the LISTEN connection is restored', async () => {
