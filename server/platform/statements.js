@@ -6,13 +6,16 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date has no time zone, so it stays "YYYY-MM-DD".
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 
-const statementNames = new Map();
+const statementsByText = new Map();
 
-function getStatementName(text) {
-  if (!statementNames.has(text)) {
-    statementNames.set(text, `statement_${statementNames.size}`);
+/** Returns `{ name, keys }`. `keys` is null until the statement has run once. */
+function getPreparedStatement(text) {
+  let statement = statementsByText.get(text);
+  if (!statement) {
+    statement = { name: `statement_${statementsByText.size}`, keys: null };
+    statementsByText.set(text, statement);
   }
-  return statementNames.get(text);
+  return statement;
 }
 
 function convertToCamelCase(columnName) {
@@ -20,18 +23,19 @@ function convertToCamelCase(columnName) {
 }
 
 async function executeStatement(client, { text, values }, timeoutMs) {
+  const statement = getPreparedStatement(text);
   const { fields, rows } = await client.query({
-    name: getStatementName(text),
+    name: statement.name,
     text,
     values,
     rowMode: 'array',
     types: typeParsers,
     query_timeout: timeoutMs,
   });
-  const keys = fields.map(field => convertToCamelCase(field.name));
+  statement.keys ??= fields.map(field => convertToCamelCase(field.name));
   return rows.map(columns => {
     const row = {};
-    keys.forEach((key, index) => {
+    statement.keys.forEach((key, index) => {
       row[key] = columns[index];
     });
     return row;
