@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import { DAY_MS } from '@townbell/common/constants.js';
-import DataLoader from 'dataloader';
 
+import { createBatcher } from '../platform/batching.js';
 import { sql } from '../platform/database.js';
 import { getUserRoom } from '../platform/sockets.js';
 import { hashText } from './hashing.js';
@@ -11,7 +11,6 @@ import { USER_COLUMNS } from './users.js';
 const TOKEN_BYTES = 32;
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = 7 * DAY_MS;
-const MAX_LOOKUP_BATCH_SIZE = 200;
 
 export function getSessionRoom(sessionId) {
   return `session:${sessionId}`;
@@ -65,15 +64,10 @@ async function loadSessions({ database, clock }, tokenHashes) {
  * Concurrent lookups share one query. Nothing is cached, so revocation is immediate.
  */
 export function createSessionFinder(context) {
-  const loader = new DataLoader(
-    tokenHashes => loadSessions(context, tokenHashes),
-    {
-      cache: false,
-      maxBatchSize: MAX_LOOKUP_BATCH_SIZE,
-      batchScheduleFn: dispatch => setImmediate(dispatch),
-    },
+  const loadSession = createBatcher(tokenHashes =>
+    loadSessions(context, tokenHashes),
   );
-  return token => loader.load(hashText(token));
+  return token => loadSession(hashText(token));
 }
 
 export async function revokeSession({ database, io }, sessionId) {
