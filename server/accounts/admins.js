@@ -22,17 +22,12 @@ export function grantAdminRole({ database, clock }, email) {
   });
 }
 
-export async function requireNotLastAdmin(transaction, user) {
-  if (user.role !== 'admin') {
-    return;
-  }
+/** Throws conflict with `message` if `userId` is the only active admin. */
+export async function requireNotLastAdmin(transaction, userId, message) {
   // Without the lock, two admins who leave at once would each see the other.
   await acquireTransactionLock(transaction, 'admins');
   const admins = await listActiveAdmins(transaction);
-  if (admins.every(admin => admin.id === user.id)) {
-    throw new ApiError('conflict', {
-      message:
-        "You are the only admin, so this account can't be deleted until there is another.",
-    });
+  if (admins.length === 1 && admins[0].id === userId) {
+    throw new ApiError('conflict', { message });
   }
 }

@@ -5,15 +5,15 @@ import { revokeUserSessions } from './sessions.js';
 
 /** Leaves a row with no personal data. Throws conflict for the last admin. */
 export async function eraseAccountData(context, transaction, userId) {
-  const user = await transaction.queryOne(
-    sql`SELECT id, auth_id, role FROM users WHERE id = ${userId}`,
+  await requireNotLastAdmin(
+    transaction,
+    userId,
+    "You are the only admin, so this account can't be deleted until there is another.",
   );
-  await requireNotLastAdmin(transaction, user);
 
   await revokeUserSessions(context, transaction, userId);
-  await transaction.query(
-    sql`DELETE FROM sign_in_codes WHERE auth_id = ${user.authId}`,
-  );
+  await transaction.query(sql`
+    DELETE FROM sign_in_codes WHERE auth_id = (SELECT auth_id FROM users WHERE id = ${userId})`);
   await transaction.query(sql`
     UPDATE users
     SET auth_id = NULL, email = NULL, display_name = NULL, street = NULL, zip = NULL,

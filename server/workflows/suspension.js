@@ -1,4 +1,4 @@
-import { listActiveAdmins } from '../accounts/admins.js';
+import { requireNotLastAdmin } from '../accounts/admins.js';
 import { revokeUserSessions } from '../accounts/sessions.js';
 import { eraseEventData } from '../events/erasure.js';
 import { upholdReport } from '../moderation/resolution.js';
@@ -6,18 +6,12 @@ import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 import { ApiError } from '../platform/errors.js';
 
-// Race-free, because suspensions and deletions both hold the moderation lock.
-async function requireRemainingAdmin(transaction, userId) {
-  const admins = await listActiveAdmins(transaction);
-  if (admins.every(admin => admin.id === userId)) {
-    throw new ApiError('conflict', {
-      message: "The only admin can't be suspended.",
-    });
-  }
-}
-
 async function suspendUser(context, transaction, userId) {
-  await requireRemainingAdmin(transaction, userId);
+  await requireNotLastAdmin(
+    transaction,
+    userId,
+    "The only admin can't be suspended.",
+  );
   await transaction.query(
     sql`UPDATE users SET suspended_at = ${context.clock.now()} WHERE id = ${userId}`,
   );
