@@ -7,7 +7,7 @@ export async function erasePublisherData(context, transaction, userId) {
   const follows = await transaction.query(sql`
     SELECT publisher_id FROM follows WHERE user_id = ${userId} ORDER BY publisher_id`);
   for (const { publisherId } of follows) {
-    await deleteFollow(context, transaction, userId, publisherId);
+    await deleteFollow(transaction, userId, publisherId);
   }
   await transaction.query(
     sql`DELETE FROM publisher_editors WHERE user_id = ${userId}`,

@@ -1,5 +1,4 @@
 import { lockActiveUser } from '../accounts/users.js';
-import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 import { ApiError, requireFound } from '../platform/errors.js';
 
@@ -7,22 +6,16 @@ import { ApiError, requireFound } from '../platform/errors.js';
 export const MAX_FOLLOW_COUNT = 500;
 
 /** `countDelta` is 1 for an inserted `follow` and -1 for a deleted one. */
-async function recordFollowChange(context, transaction, follow, countDelta) {
-  const { userId, publisherId, notify } = follow;
+async function updateFollowerCounts(transaction, follow, countDelta) {
+  const { publisherId, notify } = follow;
   await transaction.query(sql`
     UPDATE publishers SET
       follower_count = follower_count + ${countDelta},
       muted_count = muted_count + ${notify ? 0 : countDelta}
     WHERE id = ${publisherId}`);
-  transaction.onCommit(() =>
-    context.announcer.announce(ANNOUNCEMENTS.followChanged, {
-      userId,
-      publisherId,
-    }),
-  );
 }
 
-async function changeNotify({ clock }, transaction, follow) {
+async function updateNotifySetting({ clock }, transaction, follow) {
   const { userId, publisherId, notify } = follow;
   await transaction.query(sql`
     UPDATE follows SET notify = ${notify}, notify_changed_at = ${clock.now()}
@@ -50,7 +43,7 @@ export function followPublisher(context, userId, publisherId, notify = null) {
       SELECT notify FROM follows WHERE user_id = ${userId} AND publisher_id = ${publisherId}`);
     if (existingFollow) {
       if (notify !== null && notify !== existingFollow.notify) {
-        await changeNotify(context, transaction, {
+        await updateNotifySetting(context, transaction, {
           userId,
           publisherId,
           notify,
@@ -64,24 +57,24 @@ export function followPublisher(context, userId, publisherId, notify = null) {
       INSERT INTO follows (user_id, publisher_id, notify, created_at)
       SELECT ${userId}, id, ${notify ?? true}, ${context.clock.now()}
       FROM publishers WHERE id = ${publisherId} AND verified
-      RETURNING user_id, publisher_id, notify`);
-    await recordFollowChange(context, transaction, requireFound(follow), 1);
+      RETURNING publisher_id, notify`);
+    await updateFollowerCounts(transaction, requireFound(follow), 1);
   });
 }
 
 /** Deletes the follow, if it exists. The caller holds the user's row lock. */
-export async function deleteFollow(context, transaction, userId, publisherId) {
+export async function deleteFollow(transaction, userId, publisherId) {
   const follow = await transaction.queryOne(sql`
     DELETE FROM follows WHERE user_id = ${userId} AND publisher_id = ${publisherId}
-    RETURNING user_id, publisher_id, notify`);
+    RETURNING publisher_id, notify`);
   if (follow) {
-    await recordFollowChange(context, transaction, follow, -1);
+    await updateFollowerCounts(transaction, follow, -1);
   }
 }
 
 export function unfollowPublisher(context, userId, publisherId) {
   return context.database.runTransaction(async transaction => {
     await lockActiveUser(transaction, userId);
-    await deleteFollow(context, transaction, userId, publisherId);
+    await deleteFollow(transaction, userId, publisherId);
   });
 }
