@@ -8,7 +8,7 @@ const SEAT_PATTERN = /^([A-Z]{2})[\s-]*(\d{1,2})?$/;
 const TITLE_PATTERN = /^(sen|senator|rep|representative|del|delegate)\.?\s+/i;
 
 // "NY" and "NY-12" name seats. Other text is words of a name, or a state's name.
-function buildSearchCondition(text) {
+function matchSearchText(text) {
   const [, state, district] = text.toUpperCase().match(SEAT_PATTERN) ?? [];
   if (STATE_CODES.includes(state)) {
     return district === undefined
@@ -18,11 +18,11 @@ function buildSearchCondition(text) {
   const states = STATE_CODES.filter(code =>
     STATES[code].name.toLowerCase().startsWith(text.toLowerCase()),
   );
-  const words = text.replace(TITLE_PATTERN, '').split(/\s+/);
+  const name = sql`normalize_name(${text.replace(TITLE_PATTERN, '')})`;
   return sql`(
     state = ANY(${states}::text[])
-    OR NOT EXISTS (
-      SELECT FROM unnest(string_to_array(normalize_official_name(${words.join(' ')}), ' ')) AS word
+    OR ${name} <> '' AND NOT EXISTS (
+      SELECT FROM unnest(string_to_array(${name}, ' ')) AS word
       WHERE strpos(search_name, word) = 0))`;
 }
 
@@ -33,7 +33,7 @@ export async function searchOfficials(
 ) {
   const rows = await database.query(sql`
     SELECT ${OFFICIAL_COLUMNS} FROM officials
-    WHERE (active OR ${includeInactive}) AND ${buildSearchCondition(text)}
+    WHERE (active OR ${includeInactive}) AND ${matchSearchText(text)}
       ${after ? sql`AND (NOT active, last_name, id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
     ORDER BY NOT active, last_name, id
     LIMIT ${limit + 1}`);

@@ -4,17 +4,20 @@ CREATE DOMAIN state_code AS text CHECK (VALUE ~ '^[A-Z]{2}$');
 CREATE DOMAIN district_number AS smallint CHECK (VALUE BETWEEN 0 AND 99);
 CREATE DOMAIN phone_number AS text CHECK (VALUE ~ '^\+1[0-9]{10}$');
 
--- Lowercases and strips accents, so that "velazquez" matches "Velázquez".
-CREATE FUNCTION normalize_official_name(name text) RETURNS text
-  LANGUAGE sql IMMUTABLE
-  AS $$ SELECT lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f''’.,]', '', 'g')) $$;
+-- Lower case, without accents, periods or apostrophes, and one space between
+-- words. LIKE's special characters count as spaces, so the result is a literal pattern.
+CREATE FUNCTION normalize_name(name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN trim(regexp_replace(
+  regexp_replace(lower(normalize(name, NFKD)), '[\u0300-\u036f.''\u2018\u2019]', '', 'g'),
+  '[\s,%_\\-]+', ' ', 'g'));
 
 CREATE TABLE officials (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   bioguide_id text UNIQUE,
   name text NOT NULL,
   last_name text NOT NULL,
-  search_name text GENERATED ALWAYS AS (normalize_official_name(name)) STORED,
+  search_name text GENERATED ALWAYS AS (normalize_name(name)) STORED,
   chamber text NOT NULL CHECK (chamber IN ('house', 'senate')),
   state state_code NOT NULL,
   district district_number,

@@ -1,13 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Lower case, without accents, periods or apostrophes, and one space between
--- words. LIKE's special characters count as spaces, so the result is a literal pattern.
-CREATE FUNCTION normalize_name(name text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN trim(regexp_replace(
-  regexp_replace(lower(normalize(name, NFKD)), '[\u0300-\u036f.''\u2018\u2019]', '', 'g'),
-  '[\s,%_\\-]+', ' ', 'g'));
-
 -- An unverified row is an application: pending, or declined once declined_at is set.
 CREATE TABLE publishers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
