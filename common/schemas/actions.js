@@ -22,8 +22,8 @@ export const MAX_ACTION_LENGTHS = {
   tweetText: 280,
   petitionText: 5000,
 };
-export const MAX_TALKING_POINT_COUNT = 10;
-export const MAX_TARGET_COUNT = 100;
+const MAX_TALKING_POINT_COUNT = 10;
+const MAX_TARGET_COUNT = 100;
 const MAX_PETITION_GOAL = 100_000_000;
 
 const GOAL_MESSAGE = `Enter a whole number from 1 to ${formatCount(MAX_PETITION_GOAL)}.`;

@@ -11,6 +11,7 @@ const LONE_SURROGATE_PATTERN =
   /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/;
 const LINE_BREAK_PATTERN = /[\n\u2028\u2029]/;
 const ZIP_PATTERN = /^\d{5}(-?\d{4})?$/;
+const MISSING_HTTPS_PATTERN = /^(http:\/\/|(?=[\w-]+(\.[\w-]+)+(\/|$)))/i;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_URL_LENGTH = 2000;
 
@@ -100,3 +101,10 @@ export const httpsUrlSchema = createLineSchema({
     'Enter a full address that starts with https:// and has no user name.',
   )
   .transform(text => parseHttpsUrl(text).href);
+
+/** Accepts a bare host or an http:// URL too; outputs an https URL. */
+export const websiteSchema = z
+  .string('Enter a web address.')
+  .trim()
+  .overwrite(text => text.replace(MISSING_HTTPS_PATTERN, 'https://'))
+  .pipe(httpsUrlSchema);

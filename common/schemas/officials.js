@@ -6,8 +6,8 @@ import {
   allowBlank,
   createLineSchema,
   emailSchema,
-  httpsUrlSchema,
   stateSchema,
+  websiteSchema,
 } from './fields.js';
 
 export const MAX_OFFICE_COUNT = 30;
@@ -17,7 +17,6 @@ const PHONE_PUNCTUATION_PATTERN = /[\s().\-/\u2010-\u2015]/g;
 const PHONE_PATTERN = /^(\+?1)?[2-9]\d\d[2-9]\d{6}$/;
 const PROFILE_URL_PATTERN =
   /^(?:https?:\/\/)?(?:www\.)?(?:x|twitter)\.com\/(@?\w+)\/?(?:\?.*)?$/i;
-const MISSING_HTTPS_PATTERN = /^(http:\/\/|(?=[\w-]+(\.[\w-]+)+(\/|$)))/i;
 
 export const districtSchema = z
   .int('Choose a district.')
@@ -37,13 +36,6 @@ export const handleSchema = z
   .trim()
   .overwrite(text => text.replace(PROFILE_URL_PATTERN, '$1').replace(/^@+/, ''))
   .regex(/^\w{1,15}$/, 'Use up to 15 letters, numbers and underscores.');
-
-/** Accepts a bare host or an http:// URL too; outputs an https URL. */
-export const websiteSchema = z
-  .string()
-  .trim()
-  .overwrite(text => text.replace(MISSING_HTTPS_PATTERN, 'https://'))
-  .pipe(httpsUrlSchema);
 
 export const bioguideIdSchema = z
   .string()

@@ -12,15 +12,13 @@ import { districtSchema } from './officials.js';
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_STREET_LENGTH = 120;
 
-export const displayNameSchema = createLineSchema({
+const displayNameSchema = createLineSchema({
   min: 2,
   max: MAX_DISPLAY_NAME_LENGTH,
   requiredMessage: 'Enter your name.',
 }).regex(/[\p{L}\p{N}]/u, 'Include a letter or a number.');
 
-export const streetSchema = allowBlank(
-  createLineSchema({ max: MAX_STREET_LENGTH }),
-);
+const streetSchema = allowBlank(createLineSchema({ max: MAX_STREET_LENGTH }));
 
 export const profileChangesSchema = z
   .object({

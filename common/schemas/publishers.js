@@ -6,13 +6,13 @@ import {
   createLineSchema,
   createTextSchema,
   emailSchema,
-  httpsUrlSchema,
   idSchema,
+  websiteSchema,
 } from './fields.js';
 
 export const MAX_PUBLISHER_NAME_LENGTH = 80;
 export const MAX_BIO_LENGTH = 500;
-export const MAX_DECLINE_REASON_LENGTH = 300;
+const MAX_DECLINE_REASON_LENGTH = 300;
 const MAX_DOMAIN_COUNT = 10;
 const MAX_DOMAIN_INPUT_LENGTH = 253;
 
@@ -20,13 +20,10 @@ const SCHEME_PATTERN = /^[a-z][a-z0-9+-]*:/i;
 // Two or more labels. The last starts with a letter, which excludes IP addresses.
 const DOMAIN_PATTERN = /^([a-z0-9-]{1,63}\.)+[a-z][a-z0-9-]{1,62}$/;
 
-function addDefaultScheme(text) {
-  return text === '' || SCHEME_PATTERN.test(text) ? text : `https://${text}`;
-}
-
 /** Returns the host of a typed domain or a pasted https URL, or null. */
 function parseDomain(text) {
-  const hostname = parseHttpsUrl(addDefaultScheme(text))?.hostname ?? '';
+  const urlText = SCHEME_PATTERN.test(text) ? text : `https://${text}`;
+  const hostname = parseHttpsUrl(urlText)?.hostname ?? '';
   return DOMAIN_PATTERN.test(hostname) ? hostname : null;
 }
 
@@ -46,12 +43,6 @@ export const domainsSchema = z
   .array(createLineSchema({ max: MAX_DOMAIN_INPUT_LENGTH }))
   .max(MAX_DOMAIN_COUNT, `List at most ${MAX_DOMAIN_COUNT} domains.`)
   .transform(parseDomains);
-
-const websiteSchema = z
-  .string('Enter a web address.')
-  .trim()
-  .overwrite(addDefaultScheme)
-  .pipe(httpsUrlSchema);
 
 export const publisherProfileSchema = z.object({
   bio: createTextSchema({

@@ -1,5 +1,5 @@
 // The two CSV files of the unitedstates/congress-legislators project.
-import { allowBlank } from '@townbell/common/schemas/fields.js';
+import { allowBlank, websiteSchema } from '@townbell/common/schemas/fields.js';
 import {
   bioguideIdSchema,
   handleSchema,
@@ -8,7 +8,6 @@ import {
   partySchema,
   phoneSchema,
   validateSeat,
-  websiteSchema,
 } from '@townbell/common/schemas/officials.js';
 import { z } from 'zod';
 

@@ -1,8 +1,8 @@
 import { formatPhoneNumber } from '@townbell/common/officials.js';
+import { websiteSchema } from '@townbell/common/schemas/fields.js';
 import {
   handleSchema,
   phoneSchema,
-  websiteSchema,
 } from '@townbell/common/schemas/officials.js';
 import fc from 'fast-check';
 

@@ -47,3 +47,8 @@ test('a website without a scheme gets https', () => {
     website: 'https://example.org/',
   });
 });
+
+test('a single word is refused as a website', () => {
+  const result = publisherUpdateSchema.safeParse({ website: 'none' });
+  expect(result.success).toBe(false);
+});
