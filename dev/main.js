@@ -66,12 +66,11 @@ await runCommand(async () => {
   const settings = parseSettings(
     buildLocalEnvironment({ databaseUrl, smtpUrl: mailbox.url, port }),
   );
-  const messageSender = createSmtpMessageSender(settings);
   const server = await startServer({
     settings,
     logger: consoleLogger,
     clock: systemClock,
-    messageSender,
+    messageSender: createSmtpMessageSender(settings),
     createPushGateway: createSocketPushGateway,
   });
   const preview = await startPreview(server.url, mailbox);
@@ -86,6 +85,5 @@ await runCommand(async () => {
   await waitForShutdownSignal();
   await preview.close();
   await server.stop();
-  messageSender.close();
   await mailbox.close();
 });

@@ -1,15 +1,14 @@
 import { createTextSchema, idSchema } from '@townbell/common/schemas/fields.js';
+import { MAX_DISPLAY_NAME_LENGTH } from '@townbell/common/schemas/profile.js';
 import { z } from 'zod';
 
 import { empty, sql } from '../platform/database.js';
 import { buildPage } from '../platform/paging.js';
 import { selectFriendIds } from './relationships.js';
 
-const MAX_CURSOR_NAME_LENGTH = 40;
-
 /** The cursor of every list here: `[displayName, id]`. */
 export const personSortKeySchema = z.tuple([
-  createTextSchema({ max: MAX_CURSOR_NAME_LENGTH }),
+  createTextSchema({ max: MAX_DISPLAY_NAME_LENGTH }),
   idSchema,
 ]);
 
@@ -33,13 +32,13 @@ export async function listPeople(
   relationship,
   { limit, after },
 ) {
-  const afterCursor = after
+  const cursorCondition = after
     ? sql`AND (search_name, id) > (normalize_name(${after[0]}), ${after[1]})`
     : empty;
   const rows = await database.query(sql`
     SELECT id, display_name, ${relationship}::text AS relationship FROM users
     WHERE id = ANY(ARRAY(${selectRelatedIds(userId, relationship)}))
-      AND suspended_at IS NULL ${afterCursor}
+      AND suspended_at IS NULL ${cursorCondition}
     ORDER BY search_name, id
     LIMIT ${limit + 1}`);
   return buildPage(rows, limit, person => [person.displayName, person.id]);

@@ -1,5 +1,6 @@
 import { lockActiveUser } from '../accounts/users.js';
 import { PUBLIC_EVENT_STATUSES } from '../events/eventRows.js';
+import { IS_LISTED_ACTION } from '../feeds/audience.js';
 import { lockUserPair } from '../friends/relationships.js';
 import { sql } from '../platform/database.js';
 import { ApiError, requireFound } from '../platform/errors.js';
@@ -10,7 +11,7 @@ export const REPORT_COLUMNS = sql`
 
 const SELECT_PUBLIC_CONTENT = {
   action: id =>
-    sql`SELECT FROM actions WHERE id = ${id} AND state IN ('published', 'closed')`,
+    sql`SELECT FROM actions WHERE id = ${id} AND ${IS_LISTED_ACTION}`,
   event: id =>
     sql`SELECT FROM events WHERE id = ${id} AND status = ANY(${PUBLIC_EVENT_STATUSES})`,
 };

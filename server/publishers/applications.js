@@ -1,5 +1,5 @@
 import { lockActiveUser } from '../accounts/users.js';
-import { findOfficialsByIds } from '../directory/officials.js';
+import { findOfficial } from '../directory/officials.js';
 import { sql } from '../platform/database.js';
 import { ApiError, requireFound } from '../platform/errors.js';
 import { REVIEW_COLUMNS, selectPublisherColumns } from './publisherViews.js';
@@ -7,7 +7,7 @@ import { REVIEW_COLUMNS, selectPublisherColumns } from './publisherViews.js';
 export const MAX_APPLICATION_COUNT = 5;
 
 async function requireActiveOfficial(transaction, officialId) {
-  const [official] = await findOfficialsByIds(transaction, [officialId]);
+  const official = await findOfficial(transaction, officialId);
   if (!official?.active) {
     throw new ApiError('invalid_input', {
       fields: { officialId: 'Choose someone who is in office.' },

@@ -24,12 +24,12 @@ export function parseNamePageQuery(query) {
 
 // Ordered by name because follower counts change between pages.
 async function listByName(database, viewerId, candidates, { after, limit }) {
-  const afterFilter = after
+  const cursorCondition = after
     ? sql`AND (search_name, id) > (normalize_name(${after[0]}), ${after[1]}::uuid)`
     : empty;
   const rows = await database.query(sql`
     SELECT ${selectPublisherColumns(viewerId)} FROM (${candidates}) publishers
-    WHERE verified ${afterFilter}
+    WHERE verified ${cursorCondition}
     ORDER BY search_name, id
     LIMIT ${limit + 1}`);
   return buildPage(rows, limit, ({ name, id }) => [name, id]);

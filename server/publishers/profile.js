@@ -6,7 +6,7 @@ import { REVIEW_COLUMNS, selectPublisherColumns } from './publisherViews.js';
  * Applies `bio` and `website` at once. `domains` waits for an admin's approval;
  * passing the approved list withdraws a pending request.
  */
-export async function updateProfile(database, userId, publisherId, changes) {
+export async function updatePublisher(database, userId, publisherId, changes) {
   const { bio = null, website = null, domains = null } = changes;
   await requireEditor(database, userId, publisherId);
   return database.queryOne(sql`

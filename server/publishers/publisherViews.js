@@ -1,4 +1,4 @@
-import { findOfficialsByIds } from '../directory/officials.js';
+import { findOfficial } from '../directory/officials.js';
 import { sql } from '../platform/database.js';
 import { requireFound } from '../platform/errors.js';
 
@@ -28,9 +28,9 @@ export function selectPublisherColumns(viewerId) {
 
 /** Adds `official`: the Official whose office `publisher` is, or null. */
 export async function attachOfficial(database, publisher) {
-  const [official] = publisher.officialId
-    ? await findOfficialsByIds(database, [publisher.officialId])
-    : [null];
+  const official =
+    publisher.officialId &&
+    (await findOfficial(database, publisher.officialId));
   return { ...publisher, official };
 }
 

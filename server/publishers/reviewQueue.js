@@ -17,12 +17,12 @@ function selectAdminColumns(adminId) {
 
 /** Pages through pending applications and domain requests, oldest publisher first. */
 export async function listReviewQueue(database, adminId, { after, limit }) {
-  const afterFilter = after
+  const cursorCondition = after
     ? sql`AND (created_at, id) > (${after[0]}::timestamptz, ${after[1]}::uuid)`
     : empty;
   const rows = await database.query(sql`
     SELECT ${selectAdminColumns(adminId)} FROM publishers
-    WHERE ((NOT verified AND declined_at IS NULL) OR requested_domains IS NOT NULL) ${afterFilter}
+    WHERE ((NOT verified AND declined_at IS NULL) OR requested_domains IS NOT NULL) ${cursorCondition}
     ORDER BY created_at, id
     LIMIT ${limit + 1}`);
   return buildPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);

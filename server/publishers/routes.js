@@ -15,7 +15,7 @@ import {
   searchPublishers,
 } from './discovery.js';
 import { followPublisher, unfollowPublisher } from './follows.js';
-import { updateProfile } from './profile.js';
+import { updatePublisher } from './profile.js';
 import { getPublisher, listOwnPublishers } from './publisherViews.js';
 
 export function registerDiscoveryRoutes(router, { database }) {
@@ -74,7 +74,7 @@ export function registerOwnPublisherRoutes(router, context) {
     const publisherId = parseId(request.params.id);
     const changes = parseInput(publisherUpdateSchema, request.body);
     response.json(
-      await updateProfile(database, request.user.id, publisherId, changes),
+      await updatePublisher(database, request.user.id, publisherId, changes),
     );
   });
 

@@ -22,14 +22,14 @@ function buildNotification(row) {
 
 /** Lists the user's notifications, newest first, without those of removed actions. */
 export async function listNotifications(context, userId, { limit, after }) {
-  const afterCondition = after
+  const cursorCondition = after
     ? sql`AND (notifications.created_at, message_id) < (${after[0]}, ${after[1]})`
     : empty;
   const rows = await context.database.query(sql`
     SELECT ${MESSAGE_COLUMNS}, notifications.created_at, is_read,
       NOT ${buildUnexpiredCondition(context.clock.now())} AS is_expired
     FROM ${INBOX_TABLES}
-    WHERE user_id = ${userId} AND actions.state IS DISTINCT FROM 'removed' ${afterCondition}
+    WHERE user_id = ${userId} AND actions.state IS DISTINCT FROM 'removed' ${cursorCondition}
     ORDER BY notifications.created_at DESC, message_id DESC
     LIMIT ${limit + 1}`);
   return buildPage(rows.map(buildNotification), limit, notification => [
