@@ -10,6 +10,6 @@ export default {
   jobs: {
     tasks: { [SEND_LETTER_TASK]: sendLetter },
     // Keeps every connection busy while other jobs wait on the database.
-    concurrency: 4 * SMTP_CONNECTION_COUNT,
+    concurrency: 8 * SMTP_CONNECTION_COUNT,
   },
 };

@@ -9,7 +9,9 @@ import { createPool } from './pool.js';
 const POLL_INTERVAL_MS = 1000;
 const STATEMENT_TIMEOUT_MS = 5000;
 const RELEASE_TIMEOUT_MS = 1000;
-const QUERY_CONNECTION_COUNT = 2;
+const QUERY_CONNECTION_COUNT = 4;
+// Jobs that finish within this time are deleted by one statement.
+const COMPLETION_BATCH_DELAY_MS = 50;
 
 // graphile-worker's messages quote error messages, which can hold user data.
 function createWorkerLogger(logger) {
@@ -59,7 +61,11 @@ export function startWorkers(context, groups) {
     try {
       await task(context, job.payload);
     } finally {
-      runningJobIds.delete(job.id);
+      // The job stays locked until its batch is released, and must not count as stalled.
+      setTimeout(
+        () => runningJobIds.delete(job.id),
+        RELEASE_TIMEOUT_MS,
+      ).unref();
     }
   }
 
@@ -76,8 +82,14 @@ export function startWorkers(context, groups) {
       pollInterval: POLL_INTERVAL_MS,
       logger: createWorkerLogger(logger),
       // A failed batched release shuts the pool down, and the loop replaces it.
-      // With the unbatched default it is an unhandled rejection.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      // With the unbatched default it is an unhandled rejection, as is a failure
+      // to unlock the jobs of a `localQueue` at shutdown, so that option stays off.
+      preset: {
+        worker: {
+          completeJobBatchDelay: COMPLETION_BATCH_DELAY_MS,
+          failJobBatchDelay: 0,
+        },
+      },
     };
     while (!isStopping) {
       const events = new EventEmitter();
