@@ -52,6 +52,11 @@ export function findCachedAction(queryClient, actionId) {
   return findCachedCopies(queryClient, actionId)[0]?.action;
 }
 
+/** Tells whether the server has answered "not found" for an action that was opened. */
+export function isActionRemoved(queryClient, actionId) {
+  return queryClient.getQueryData(getDetailKey(actionId)) === null;
+}
+
 /** Replaces every cached copy of an action with `updateAction(copy)`, or removes it on null. */
 export function updateCachedAction(queryClient, actionId, updateAction) {
   const mapAction = action =>

@@ -3,7 +3,7 @@ import { isBetterCallOutcome } from '@townbell/common/calls.js';
 import { formatOfficialName } from '@townbell/common/officials.js';
 
 import { findPreviousCompletion } from '../utils/completions';
-import { findCachedAction } from './actions';
+import { findCachedAction, isActionRemoved } from './actions';
 import { enqueueCompletion } from './completionQueue';
 import { showCompletionToast } from './completionToast';
 import {
@@ -85,10 +85,12 @@ export async function confirmContact(runtime, { outcome, shouldContinue }) {
   }
   const completionIds = logAnswer(store, contact, outcome);
   const officialIndex = contact.officialIndex + 1;
-  // The action may have been edited or closed since the sequence began.
+  // The action may have been edited, closed or removed since the sequence began.
   const action =
     findCachedAction(queryClient, contact.action.id) ?? contact.action;
-  const isOpen = getActionState(action, new Date()) === 'published';
+  const isOpen =
+    !isActionRemoved(queryClient, action.id) &&
+    getActionState(action, new Date()) === 'published';
   if (shouldContinue && isOpen && officialIndex < contact.officials.length) {
     await startContact(runtime, {
       ...contact,

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@townbell/common/constants.js';
+import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { completionQueueAtom } from '../../../src/store/completionQueue';
 import {
@@ -11,6 +12,7 @@ import {
   startContact,
 } from '../../../src/store/contactFlow';
 import { toastAtom } from '../../../src/store/toast';
+import { createRefusal } from '../../support/standIns/memoryApi';
 import { setUpTestPhone } from './support/testPhone';
 
 const ACTION = {
@@ -91,6 +93,27 @@ test('without shouldContinue the next official is not dialed', async () => {
   await answerCall('done');
 
   expect(phone.device.openUrl).toHaveBeenCalledTimes(1);
+});
+
+test('the next official is not dialed once the action is removed', async () => {
+  phone.runtime.queryClient.setQueryData(
+    ['actions', 'detail', ACTION.id],
+    ACTION,
+  );
+  await startCalls();
+  phone.api.handlers[`GET /v1/actions/${ACTION.id}`] = () => {
+    throw createRefusal(404, 'not_found');
+  };
+  phone.realtime.receive(SERVER_EVENTS.actionChanged, {
+    actionId: ACTION.id,
+    state: 'removed',
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  await answerCall('done', true);
+
+  expect(phone.device.openUrl).toHaveBeenCalledTimes(1);
+  expect(readAtom(pendingContactAtom)).toBeNull();
 });
 
 test('a double tap does not answer for the next official', async () => {
