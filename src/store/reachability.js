@@ -1,4 +1,4 @@
-import { atom, useAtomValue } from 'jotai';
+import { atom, useAtomValue, useStore } from 'jotai';
 
 import { fetchMe } from '../api/me';
 import { getRetryDelay } from '../utils/backoff';
@@ -7,6 +7,7 @@ import { requestResync } from './resync';
 import { userAtom } from './session';
 
 const isServerReachableAtom = atom(true);
+const isCheckingAtom = atom(false);
 const checkRequestCountAtom = atom(0);
 
 export const isOfflineAtom = atom(
@@ -21,6 +22,16 @@ export function requestServerCheck(store) {
   store.set(checkRequestCountAtom, count => count + 1);
 }
 
+/** `canRetry` is false without a network, where a check could not succeed. */
+export function useServerCheck() {
+  const store = useStore();
+  return {
+    canRetry: useAtomValue(hasNetworkAtom),
+    isChecking: useAtomValue(isCheckingAtom),
+    retryCheck: () => requestServerCheck(store),
+  };
+}
+
 /**
  * Decides whether the server is reachable by reloading the user, so that one
  * failing endpoint does not put the whole app offline. The same request keeps
@@ -29,7 +40,6 @@ export function requestServerCheck(store) {
 export function startReachabilityMonitor(runtime) {
   const { store } = runtime;
   let failureCount = 0;
-  let isChecking = false;
   let isStopped = false;
   let retryTimer;
 
@@ -54,14 +64,14 @@ export function startReachabilityMonitor(runtime) {
   }
 
   async function checkServer() {
-    if (isChecking || store.get(appStateAtom) === 'background') {
+    if (store.get(isCheckingAtom) || store.get(appStateAtom) === 'background') {
       return;
     }
     clearTimeout(retryTimer);
-    isChecking = true;
+    store.set(isCheckingAtom, true);
     const isReachable = await probeServer();
-    isChecking = false;
     if (!isStopped) {
+      store.set(isCheckingAtom, false);
       recordResult(isReachable);
     }
   }
@@ -69,6 +79,7 @@ export function startReachabilityMonitor(runtime) {
   function stopMonitor() {
     isStopped = true;
     clearTimeout(retryTimer);
+    store.set(isCheckingAtom, false);
     store.set(isServerReachableAtom, true);
   }
 
