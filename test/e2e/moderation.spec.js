@@ -52,6 +52,28 @@ test('an admin removes an event that a citizen reported', async ({
   expect((await citizen.get(`/v1/events/${event.id}`)).status).toBe(404);
 });
 
+test('leaving a form during its request does not close the screen behind it', async ({
+  server,
+  openPhone,
+}) => {
+  const event = await createEvent(server, await createPublisher(server));
+  const page = await openPhone(await createUser(server), {
+    link: buildEventLink(event.id),
+  });
+  await page.route('**/v1/reports', async route => {
+    await pressButton(page, 'Back');
+    await route.continue();
+  });
+  await pressButton(page, 'More options');
+  await pressDialogButton(page, 'Report');
+  await fillField(page, "What's wrong?", 'This venue does not exist.');
+
+  await pressButton(page, 'Send report');
+
+  await expect(findText(page, 'Report sent')).toBeVisible();
+  await expect(findButton(page, 'Going')).toBeVisible();
+});
+
 test('suspending a reported person takes them off an open Community feed', async ({
   server,
   openPhone,

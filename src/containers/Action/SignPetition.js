@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import Headline from '../../components/Headline';
 import Notice from '../../components/Notice';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
@@ -18,8 +19,8 @@ import { useCompletionToast } from '../../store/completionToast';
 import { useCurrentTime } from '../../store/currentTime';
 import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import PetitionSection from './PetitionSection';
-import Headline from '../../components/Headline';
 
 const TITLE = 'Sign the petition';
 
@@ -37,9 +38,7 @@ const SignatureForm = ({ action, initialVisibility }) => {
     defaultValues: { name: user.displayName, zip: user.zip ?? '' },
     async onSubmit(signature) {
       const completion = await signPetition({ ...signature, visibility });
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreenIfFocused(navigation);
       showCompletionToast({
         message: 'Thanks for signing!',
         completionIds: [completion.id],

@@ -1,6 +1,7 @@
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import Screen from '../../components/Screen';
 import { useToast } from '../../store/toast';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import AddressFields from './AddressFields';
 import SaveProfileButton from './SaveProfileButton';
 import { useAddressForm } from './useAddressForm';
@@ -10,7 +11,7 @@ const Address = ({ navigation }) => {
   const form = useAddressForm({
     isZipRequired: false,
     onSaved() {
-      navigation.goBack();
+      closeScreenIfFocused(navigation);
       showToast({ message: 'Name and address saved' });
     },
   });

@@ -8,6 +8,7 @@ import ScrollContent from '../../components/ScrollContent';
 import SecondaryText from '../../components/SecondaryText';
 import { prefetchMyOfficials } from '../../store/officials';
 import { useProfileMutation } from '../../store/session';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import AddressFields from './AddressFields';
 import NameField from './NameField';
 import SaveProfileButton from './SaveProfileButton';
@@ -77,7 +78,7 @@ const AddressPrompt = ({ onSaved }) => {
 /** Opened by useProfilePrompt, which resumes when this screen closes. */
 const ProfilePrompt = ({ navigation, route }) => {
   const Prompt = route.params.needsZip ? AddressPrompt : NamePrompt;
-  return <Prompt onSaved={() => navigation.goBack()} />;
+  return <Prompt onSaved={() => closeScreenIfFocused(navigation)} />;
 };
 
 export default ProfilePrompt;

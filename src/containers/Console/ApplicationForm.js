@@ -18,6 +18,7 @@ import {
 import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { PUBLISHER_TYPE_LABELS } from '../../utils/labels';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import { applicationFormSchema } from './formSchemas';
 import ProfileFields from './ProfileFields';
 
@@ -50,7 +51,7 @@ const ApplicationForm = ({ navigation, route }) => {
     async onSubmit(application) {
       const { id } = await createMutation.mutateAsync(application);
       setSelectedId(id);
-      navigation.goBack();
+      closeScreenIfFocused(navigation);
     },
   });
   const { control } = form;

@@ -12,6 +12,7 @@ import ScrollContent from '../../components/ScrollContent';
 import { useOwnPublisher, useUpdatePublisher } from '../../store/ownPublishers';
 import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import { profileFormSchema } from './formSchemas';
 import ProfileFields from './ProfileFields';
 
@@ -36,7 +37,7 @@ const ProfileForm = ({ navigation, route }) => {
           ? 'Profile saved. The domains are waiting for an admin.'
           : 'Profile saved',
       });
-      navigation.goBack();
+      closeScreenIfFocused(navigation);
     },
   });
   useDiscardGuard(form);

@@ -16,6 +16,7 @@ import { useConfirmation } from '../../store/confirmation';
 import { useOfficialMutation } from '../../store/directory';
 import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import ContactFields from './ContactFields';
 import OfficeFields from './OfficeFields';
 import {
@@ -73,7 +74,7 @@ const EditOfficial = ({ navigation, route }) => {
       const savedOfficial = await officialMutation.mutateAsync(
         official ? pickOfficialChanges(official, fields) : fields,
       );
-      navigation.goBack();
+      closeScreenIfFocused(navigation);
       showToast({ message: `Saved ${formatOfficialName(savedOfficial)}` });
     },
   });

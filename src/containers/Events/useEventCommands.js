@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useConfirmedMutation } from '../../store/confirmedMutation';
 import { useEventOperationMutation } from '../../store/eventMutations';
+import { closeScreenIfFocused } from '../../utils/navigation';
 
 const PUBLISH_QUESTION = {
   title: 'Publish this event?',
@@ -58,7 +59,7 @@ export function useEventCommands(eventId) {
         question: DELETE_QUESTION,
         variables: 'delete',
         successMessage: 'Draft deleted',
-        onSuccess: () => navigation.goBack(),
+        onSuccess: () => closeScreenIfFocused(navigation),
       }),
   };
 }

@@ -9,6 +9,7 @@ import { useCompletionToast } from '../../store/completionToast';
 import { useUser } from '../../store/session';
 import { useTargets } from '../../store/targets';
 import { METHOD_LABELS } from '../../utils/labels';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import LetterForm from './LetterForm';
 
 const TITLES = { email: 'Write an email', fax: 'Write a fax' };
@@ -20,10 +21,7 @@ const LoadedLetter = ({ action, params, navigation }) => {
   const showCompletionToast = useCompletionToast();
 
   const finishLetter = (letters, chosenVisibility) => {
-    // The user may have left while the request was in progress.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreenIfFocused(navigation);
     showCompletionToast({
       message: `${METHOD_LABELS[method].name} on its way to ${formatQuantity(letters.length, 'official')}`,
       completionIds: letters.map(({ completionId }) => completionId),

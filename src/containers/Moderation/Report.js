@@ -12,6 +12,7 @@ import ScrollContent from '../../components/ScrollContent';
 import { useIsOffline } from '../../store/reachability';
 import { useReportMutation } from '../../store/reports';
 import { useToast } from '../../store/toast';
+import { closeScreenIfFocused } from '../../utils/navigation';
 import { TARGET_LABELS } from './targetLabels';
 
 const Report = ({ navigation, route }) => {
@@ -26,7 +27,7 @@ const Report = ({ navigation, route }) => {
     onSubmit: async report => {
       await sendReport(report);
       showToast({ message: 'Report sent. An admin will review it.' });
-      navigation.goBack();
+      closeScreenIfFocused(navigation);
     },
   });
   useDiscardGuard(form);

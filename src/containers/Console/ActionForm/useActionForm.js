@@ -6,6 +6,7 @@ import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useCheckAction, useSaveAction } from '../../../store/editorActions';
 import { useToast } from '../../../store/toast';
 import { pickChangedFields } from '../../../utils/changes';
+import { closeScreenIfFocused } from '../../../utils/navigation';
 import { actionFormSchema, convertToFormValues } from '../formSchemas';
 
 /** `action` has no `id` until its first save. */
@@ -33,7 +34,7 @@ export function useActionForm(action) {
       showToast({
         message: action.state === 'draft' ? 'Draft saved' : 'Changes saved',
       });
-      navigation.goBack();
+      closeScreenIfFocused(navigation);
     },
   });
   useDiscardGuard(form);
