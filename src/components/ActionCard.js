@@ -14,6 +14,7 @@ import Icon from './Icon';
 import PetitionProgress from './PetitionProgress';
 import Pill from './Pill';
 import PublisherByline from './PublisherByline';
+import SplitRow from './SplitRow';
 
 const MethodIcons = ({ methods }) => {
   const { colors } = useTheme();
@@ -63,26 +64,19 @@ const ActionCard = ({ action }) => {
       />
       <Text variant="titleLarge">{action.title}</Text>
       <PetitionProgress action={action} />
-      <View style={styles.line}>
+      <SplitRow>
         <MethodIcons methods={action.methods} />
         <DeadlinePill action={action} />
-      </View>
-      <View style={styles.line}>
+      </SplitRow>
+      <SplitRow>
         <ActionCount action={action} />
         <ParticipationPill action={action} />
-      </View>
+      </SplitRow>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
   icons: { flexDirection: 'row', gap: 8 },
   icon: {
     width: 32,

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import SecondaryText from './SecondaryText';
+import SectionHeading from './SectionHeading';
 
 const Section = ({ title, children }) => (
   <View style={styles.section}>
-    <SecondaryText variant="titleSmall" role="heading">
-      {title}
-    </SecondaryText>
+    <SectionHeading>{title}</SectionHeading>
     {children}
   </View>
 );

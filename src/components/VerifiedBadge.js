@@ -3,11 +3,11 @@ import { useTheme } from 'react-native-paper';
 
 import Icon from './Icon';
 
-const VerifiedBadge = ({ size = 16 }) => {
+const VerifiedBadge = () => {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label="Verified">
-      <Icon name="check-decagram" size={size} color={colors.primary} />
+      <Icon name="check-decagram" size={16} color={colors.primary} />
     </View>
   );
 };

@@ -1,19 +1,13 @@
 import { useTheme } from 'react-native-paper';
 
-import { useDevice } from '../store/runtimeContext';
-import { useToast } from '../store/toast';
 import Icon from './Icon';
 import Row from './Row';
+import { useUrlOpener } from './useUrlOpener';
 
 /** Shows the host of `url`, and opens the page in the phone's browser. */
 const WebsiteRow = ({ url }) => {
-  const device = useDevice();
-  const showToast = useToast();
+  const openUrl = useUrlOpener();
   const { colors } = useTheme();
-  const openWebsite = () =>
-    device
-      .openUrl(url)
-      .catch(() => showToast({ message: "We couldn't open the website." }));
 
   return (
     <Row
@@ -24,7 +18,7 @@ const WebsiteRow = ({ url }) => {
       trailing={
         <Icon name="open-in-new" size={20} color={colors.onSurfaceVariant} />
       }
-      onPress={openWebsite}
+      onPress={() => openUrl(url)}
     />
   );
 };

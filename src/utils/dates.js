@@ -13,9 +13,14 @@ export function formatTime(date) {
   return format(date, 'h:mm a');
 }
 
+/** Returns "Thu, Jan 21". */
+export function formatWeekdayDate(date) {
+  return `${format(date, 'EEE')}, ${formatDate(date)}`;
+}
+
 /** Returns "Thu, Jan 21, 7:00 PM". */
 export function formatDateTime(date) {
-  return `${format(date, 'EEE')}, ${formatDate(date)}, ${formatTime(date)}`;
+  return `${formatWeekdayDate(date)}, ${formatTime(date)}`;
 }
 
 /** Returns "now", "5m", "2h", "3d", or the date after a week. */

@@ -1,9 +1,14 @@
+import { CONTACT_METHODS } from '@townbell/common/constants.js';
 import { getContactPageUrl, isReachable } from '@townbell/common/officials.js';
 
 import { findPreviousCompletion, isAttempt } from './completions';
 
 /** A channel is a method, or "website": an email written on the official's own page. */
-export const CONTACT_CHANNELS = ['call', 'email', 'fax', 'tweet', 'website'];
+export const CONTACT_CHANNELS = [...CONTACT_METHODS, 'website'];
+
+export function listContactMethods(methods) {
+  return CONTACT_METHODS.filter(method => methods.includes(method));
+}
 
 export function getChannelMethod(channel) {
   return channel === 'website' ? 'email' : channel;

@@ -37,7 +37,6 @@ const DateTimeField = ({
   hint,
   isWallClock = false,
   isOptional = false,
-  disabled,
   onChange,
 }) => {
   const { field, fieldState } = useController({ control, name });
@@ -67,7 +66,6 @@ const DateTimeField = ({
           text={parts.date && formatDate(parts.date)}
           placeholder="Choose a date"
           icon="calendar-outline"
-          disabled={disabled}
           onPress={() => setOpenPicker('date')}
           style={styles.button}
         />
@@ -76,7 +74,6 @@ const DateTimeField = ({
             label={`${label} time`}
             text={formatTime(createTimeOfDay(parts))}
             icon="clock-outline"
-            disabled={disabled}
             onPress={() => setOpenPicker('time')}
             style={styles.button}
           />
@@ -85,7 +82,6 @@ const DateTimeField = ({
           <IconButton
             icon="close"
             label={`Clear ${label}`}
-            disabled={disabled}
             onPress={() => changeValue(null)}
           />
         ) : null}

@@ -46,7 +46,6 @@ const OfficialField = ({
   control,
   name,
   label,
-  hint,
   knownOfficials = [],
   disabled,
 }) => {
@@ -71,10 +70,7 @@ const OfficialField = ({
   };
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}>
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <PickerButton
         label={label}
         text={

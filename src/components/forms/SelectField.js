@@ -6,16 +6,7 @@ import OptionPicker from './OptionPicker';
 import PickerButton from './PickerButton';
 
 /** `onChange` is called after the form's value has changed. */
-const SelectField = ({
-  control,
-  name,
-  label,
-  hint,
-  options,
-  placeholder,
-  disabled,
-  onChange,
-}) => {
+const SelectField = ({ control, name, label, options, disabled, onChange }) => {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
@@ -25,14 +16,10 @@ const SelectField = ({
   };
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}>
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <PickerButton
         label={label}
         text={options.find(option => option.value === field.value)?.label}
-        placeholder={placeholder}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />

@@ -1,9 +1,8 @@
-import { CONTACT_METHODS } from '@townbell/common/constants.js';
-
 import MissingNameNotice from '../../components/MissingNameNotice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
+import { listContactMethods } from '../../utils/targets';
 import ActionFooter from './ActionFooter';
 import ActionMenu from './ActionMenu';
 import ActionSummary from './ActionSummary';
@@ -25,9 +24,7 @@ const ActionDetail = ({ action }) => {
   const options = listChannelOptions(participation);
   const footerOptions = options.slice(0, MAX_FOOTER_BUTTON_COUNT);
   const extraOptions = options.slice(MAX_FOOTER_BUTTON_COUNT);
-  const hasTargets = action.methods.some(method =>
-    CONTACT_METHODS.includes(method),
-  );
+  const hasTargets = listContactMethods(action.methods).length > 0;
 
   return (
     <Screen

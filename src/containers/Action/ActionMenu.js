@@ -4,6 +4,7 @@ import { buildActionLink } from '@townbell/common/links.js';
 import IconButton from '../../components/IconButton';
 import OverflowMenu from '../../components/OverflowMenu';
 import { useDevice } from '../../store/runtimeContext';
+import { buildReportMenuItem } from '../../utils/reportMenuItem';
 
 const ActionMenu = ({ action: { id, title, publisher } }) => {
   const navigation = useNavigation();
@@ -16,16 +17,11 @@ const ActionMenu = ({ action: { id, title, publisher } }) => {
       onPress: () =>
         navigation.navigate('Publisher', { publisherId: publisher.id }),
     },
-    {
-      title: 'Report',
-      icon: 'flag-outline',
-      onPress: () =>
-        navigation.navigate('Report', {
-          targetType: 'action',
-          targetId: id,
-          name: title,
-        }),
-    },
+    buildReportMenuItem(navigation, {
+      targetType: 'action',
+      targetId: id,
+      name: title,
+    }),
   ];
 
   return (

@@ -3,8 +3,8 @@ import { getActionState } from '@townbell/common/actionState.js';
 import { signatureSchema } from '@townbell/common/schemas/completions.js';
 import { useState } from 'react';
 
-import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Headline from '../../components/Headline';
@@ -17,7 +17,6 @@ import { useAction } from '../../store/actions';
 import { useSignPetition } from '../../store/completions';
 import { useCompletionToast } from '../../store/completionToast';
 import { useCurrentTime } from '../../store/currentTime';
-import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { closeScreenIfFocused } from '../../utils/navigation';
 import PetitionSection from './PetitionSection';
@@ -27,13 +26,12 @@ const TITLE = 'Sign the petition';
 const SignatureForm = ({ action, initialVisibility }) => {
   const navigation = useNavigation();
   const user = useUser();
-  const isOffline = useIsOffline();
   const isOpen = getActionState(action, useCurrentTime()) === 'published';
   const signPetition = useSignPetition(action.id);
   const showCompletionToast = useCompletionToast();
   const [visibility, setVisibility] = useState(initialVisibility);
 
-  const { control, formState, submitForm } = useSchemaForm({
+  const form = useSchemaForm({
     schema: signatureSchema,
     defaultValues: { name: user.displayName, zip: user.zip ?? '' },
     async onSubmit(signature) {
@@ -54,13 +52,9 @@ const SignatureForm = ({ action, initialVisibility }) => {
         value={visibility}
         onChange={setVisibility}
       />
-      <Button
-        icon="signature-freehand"
-        disabled={isOffline || !isOpen}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}>
+      <SubmitButton form={form} icon="signature-freehand" disabled={!isOpen}>
         Sign
-      </Button>
+      </SubmitButton>
     </>
   );
 
@@ -69,19 +63,19 @@ const SignatureForm = ({ action, initialVisibility }) => {
       <ScrollContent>
         <Headline>{action.title}</Headline>
         {isOpen ? (
-          <FormError control={control} />
+          <FormError control={form.control} />
         ) : (
           <Notice icon="lock-outline" message="This petition has closed." />
         )}
         <TextField
-          control={control}
+          control={form.control}
           name="name"
           label="Your name"
           autoComplete="name"
           autoCapitalize="words"
         />
         <TextField
-          control={control}
+          control={form.control}
           name="zip"
           label="ZIP code"
           hint="Feeds never show your ZIP code."

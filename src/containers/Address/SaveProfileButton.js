@@ -1,22 +1,14 @@
-import { useFormState } from 'react-hook-form';
-
-import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
-import { useIsOffline } from '../../store/reachability';
+import SubmitButton from '../../components/forms/SubmitButton';
 
 const SaveProfileButton = ({ form, children }) => {
-  const { control, isLookupPending, submitForm } = form;
-  const { isSubmitting } = useFormState({ control });
-  const isOffline = useIsOffline();
+  const { control, isLookupPending } = form;
   return (
     <>
       <FormError control={control} />
-      <Button
-        disabled={isOffline || isLookupPending}
-        isLoading={isSubmitting}
-        onPress={submitForm}>
+      <SubmitButton form={form} disabled={isLookupPending}>
         {children}
-      </Button>
+      </SubmitButton>
     </>
   );
 };

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
-import Button from '../../components/Button';
 import ChipsField from '../../components/forms/ChipsField';
 import FormError from '../../components/forms/FormError';
 import OfficialField from '../../components/forms/OfficialField';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
@@ -15,7 +15,6 @@ import {
   useOwnPublisher,
   useSelectedPublisherId,
 } from '../../store/ownPublishers';
-import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { PUBLISHER_TYPE_LABELS } from '../../utils/labels';
 import { closeScreenIfFocused } from '../../utils/navigation';
@@ -41,7 +40,6 @@ function getDefaultValues({ type, officialId, name, bio, website, domains }) {
 
 const ApplicationForm = ({ navigation, route }) => {
   const user = useUser();
-  const isOffline = useIsOffline();
   const previousApplication = useOwnPublisher(route.params?.previousId);
   const [, setSelectedId] = useSelectedPublisherId();
   const createMutation = useCreateApplication();
@@ -61,12 +59,7 @@ const ApplicationForm = ({ navigation, route }) => {
   const footer = (
     <>
       <FormError summarizesFields control={control} />
-      <Button
-        disabled={isOffline}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.submitForm}>
-        Send application
-      </Button>
+      <SubmitButton form={form}>Send application</SubmitButton>
     </>
   );
 

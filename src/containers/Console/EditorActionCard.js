@@ -10,6 +10,7 @@ import DeadlinePill from '../../components/DeadlinePill';
 import OverflowMenu from '../../components/OverflowMenu';
 import Pill from '../../components/Pill';
 import SecondaryText from '../../components/SecondaryText';
+import SplitRow from '../../components/SplitRow';
 import { useCurrentTime } from '../../store/currentTime';
 import { formatDate } from '../../utils/dates';
 import { describeMethods } from './actionDescriptions';
@@ -29,7 +30,7 @@ const EditorActionCard = ({ action }) => {
 
   return (
     <Card role="group" aria-label={action.title}>
-      <View style={styles.line}>
+      <SplitRow>
         <Pill tone={tone} icon={icon}>
           {name}
         </Pill>
@@ -40,9 +41,9 @@ const EditorActionCard = ({ action }) => {
             {formatDate(action.publishedAt ?? action.createdAt)}
           </SecondaryText>
         )}
-      </View>
+      </SplitRow>
       <Text variant="titleLarge">{action.title}</Text>
-      <View style={styles.line}>
+      <SplitRow>
         <View style={styles.details}>
           <SecondaryText variant="bodySmall">
             {describeMethods(action)}
@@ -60,19 +61,12 @@ const EditorActionCard = ({ action }) => {
             <OverflowMenu title={action.title} items={otherCommands} />
           </View>
         )}
-      </View>
+      </SplitRow>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
   details: { flexGrow: 1, flexBasis: 112 },
   mainButton: { minWidth: 88 },
   commands: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },

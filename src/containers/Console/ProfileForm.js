@@ -1,8 +1,8 @@
 import { formatList } from '@townbell/common/text.js';
 import { useState } from 'react';
 
-import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Notice from '../../components/Notice';
@@ -10,14 +10,12 @@ import PublisherByline from '../../components/PublisherByline';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useOwnPublisher, useUpdatePublisher } from '../../store/ownPublishers';
-import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { closeScreenIfFocused } from '../../utils/navigation';
 import { profileFormSchema } from './formSchemas';
 import ProfileFields from './ProfileFields';
 
 const ProfileForm = ({ navigation, route }) => {
-  const isOffline = useIsOffline();
   const showToast = useToast();
   const listedPublisher = useOwnPublisher(route.params.publisherId);
   // Held in state, since the list drops a publisher whose editor is removed.
@@ -45,12 +43,7 @@ const ProfileForm = ({ navigation, route }) => {
   const footer = (
     <>
       <FormError control={form.control} />
-      <Button
-        disabled={isOffline}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.submitForm}>
-        Save profile
-      </Button>
+      <SubmitButton form={form}>Save profile</SubmitButton>
     </>
   );
 

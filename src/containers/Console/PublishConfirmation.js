@@ -11,12 +11,9 @@ import { usePublishAction } from '../../store/editorActions';
 import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { formatDateTime } from '../../utils/dates';
+import { listContactMethods } from '../../utils/targets';
 import PushAudience from '../Notifications/PushAudience';
-import {
-  describeMethods,
-  describeTargets,
-  listContactMethods,
-} from './actionDescriptions';
+import { describeMethods, describeTargets } from './actionDescriptions';
 
 const ActionSummary = ({ action }) => (
   <ScrollContent>

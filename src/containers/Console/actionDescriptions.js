@@ -1,4 +1,3 @@
-import { CONTACT_METHODS } from '@townbell/common/constants.js';
 import { formatOfficialName } from '@townbell/common/officials.js';
 import { formatList, formatQuantity } from '@townbell/common/text.js';
 
@@ -11,10 +10,6 @@ const OWN_TARGETS_BY_CHAMBER = {
   senate: "Each person's senators",
   house: "Each person's House member",
 };
-
-export function listContactMethods(methods) {
-  return CONTACT_METHODS.filter(method => methods.includes(method));
-}
 
 export function describeMethods({ methods }) {
   return methods.length > 0

@@ -2,8 +2,8 @@ import { formatOfficialName } from '@townbell/common/officials.js';
 import { useController } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 
-import Button from '../../components/Button';
 import Card from '../../components/Card';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
@@ -14,7 +14,6 @@ import SecondaryText from '../../components/SecondaryText';
 import SwitchRow from '../../components/SwitchRow';
 import { useConfirmation } from '../../store/confirmation';
 import { useOfficialMutation } from '../../store/directory';
-import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { closeScreenIfFocused } from '../../utils/navigation';
 import ContactFields from './ContactFields';
@@ -58,7 +57,6 @@ const EditOfficial = ({ navigation, route }) => {
   const { official } = route.params;
   const officialMutation = useOfficialMutation(official?.id);
   const requestConfirmation = useConfirmation();
-  const isOffline = useIsOffline();
   const showToast = useToast();
   const form = useSchemaForm({
     schema: formSchema,
@@ -80,19 +78,14 @@ const EditOfficial = ({ navigation, route }) => {
   });
   useDiscardGuard(form);
   const { control } = form;
-  const { errors, isSubmitting } = form.formState;
+  const { errors } = form.formState;
   // A picker cannot take focus, so its error may be off screen.
   const footerError = errors.root ?? errors.state ?? errors.district;
 
   const footer = (
     <>
       {footerError && <Notice tone="error" message={footerError.message} />}
-      <Button
-        disabled={isOffline}
-        isLoading={isSubmitting}
-        onPress={form.submitForm}>
-        Save
-      </Button>
+      <SubmitButton form={form}>Save</SubmitButton>
     </>
   );
 

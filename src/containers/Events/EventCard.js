@@ -6,10 +6,11 @@ import { Text } from 'react-native-paper';
 import Card from '../../components/Card';
 import PublisherByline from '../../components/PublisherByline';
 import SecondaryText from '../../components/SecondaryText';
+import SplitRow from '../../components/SplitRow';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import DateTile from './DateTile';
 import EventPill from './EventPill';
 import { formatAttendance, formatStart } from './eventTexts';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 /** `isInConsole` shows the event's state in place of its host and the viewer's RSVP. */
 const EventCard = ({ event, isInConsole = false }) => {
@@ -28,12 +29,12 @@ const EventCard = ({ event, isInConsole = false }) => {
           </SecondaryText>
         </View>
       </View>
-      <View style={styles.footer}>
+      <SplitRow>
         <SecondaryText variant="bodySmall" style={styles.attendance}>
           {formatAttendance(event)}
         </SecondaryText>
         <EventPill event={event} showsPhase={isInConsole} />
-      </View>
+      </SplitRow>
     </Card>
   );
 };
@@ -41,13 +42,6 @@ const EventCard = ({ event, isInConsole = false }) => {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: 12 },
   texts: { flex: 1, gap: 4 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
   attendance: { flexShrink: 1 },
 });
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { eventContentSchema } from '@townbell/common/schemas/events.js';
 import { useState } from 'react';
 
-import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
@@ -11,7 +11,6 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useEventSaveMutation } from '../../store/eventMutations';
-import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { useToast } from '../../store/toast';
 import { pickChangedFields } from '../../utils/changes';
@@ -49,7 +48,6 @@ function pickEventChanges(content, event) {
 const EventEditor = ({ event, publisherId }) => {
   const navigation = useNavigation();
   const user = useUser();
-  const isOffline = useIsOffline();
   const showToast = useToast();
   // `event` can be refetched while the form keeps its first values.
   const [initialEvent] = useState(event);
@@ -70,17 +68,14 @@ const EventEditor = ({ event, publisherId }) => {
     },
   });
   useDiscardGuard(form);
-  const { control, formState, submitForm } = form;
+  const { control } = form;
 
   const footer = (
     <>
       <FormError control={control} summarizesFields />
-      <Button
-        disabled={isOffline}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}>
+      <SubmitButton form={form}>
         {isPublished ? 'Save changes' : 'Save and preview'}
-      </Button>
+      </SubmitButton>
     </>
   );
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import OverflowMenu from '../../components/OverflowMenu';
+import { buildReportMenuItem } from '../../utils/reportMenuItem';
 import { useEventCommands } from './useEventCommands';
 
 function listEditorItems(commands, phase) {
@@ -31,16 +32,11 @@ function listEditorItems(commands, phase) {
 const EventMenu = ({ event, phase }) => {
   const navigation = useNavigation();
   const commands = useEventCommands(event.id);
-  const reportItem = {
-    title: 'Report',
-    icon: 'flag-outline',
-    onPress: () =>
-      navigation.navigate('Report', {
-        targetType: 'event',
-        targetId: event.id,
-        name: event.title,
-      }),
-  };
+  const reportItem = buildReportMenuItem(navigation, {
+    targetType: 'event',
+    targetId: event.id,
+    name: event.title,
+  });
 
   return (
     <OverflowMenu

@@ -1,15 +1,14 @@
 import { countFreeSeats } from '@townbell/common/events.js';
 import { formatCount, formatQuantity } from '@townbell/common/text.js';
-import { format } from 'date-fns/format';
 
-import { formatDate, formatTime } from '../../utils/dates';
+import { formatTime, formatWeekdayDate } from '../../utils/dates';
 import { createTimeOfDay, splitWallClock } from '../../utils/wallClock';
 import { abbreviateTimeZone, formatTimeZone } from './timeZones';
 
 function formatWallClock(wallClock) {
   const parts = splitWallClock(wallClock);
   return {
-    day: `${format(parts.date, 'EEE')}, ${formatDate(parts.date)}`,
+    day: formatWeekdayDate(parts.date),
     time: formatTime(createTimeOfDay(parts)),
   };
 }

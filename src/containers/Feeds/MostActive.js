@@ -1,14 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import SecondaryText from '../../components/SecondaryText';
+import SectionHeading from '../../components/SectionHeading';
 import { SCREEN_MARGIN } from '../../theme';
 import MostActiveCard from './MostActiveCard';
 
 const MostActive = ({ actions }) => (
   <View style={styles.section}>
-    <SecondaryText variant="titleSmall" role="heading" style={styles.heading}>
-      Most active now
-    </SecondaryText>
+    <SectionHeading style={styles.heading}>Most active now</SectionHeading>
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import MenuSheet from '../../components/MenuSheet';
 import { useRelationshipActions } from '../../store/relationshipActions';
+import { buildReportMenuItem } from '../../utils/reportMenuItem';
 
 const PersonSheet = ({ person, onClose }) => {
   const navigation = useNavigation();
   const { blockPerson } = useRelationshipActions(person);
 
-  const openReport = () =>
-    navigation.navigate('Report', {
-      targetType: 'user',
-      targetId: person.id,
-      name: person.displayName,
-    });
+  const reportItem = buildReportMenuItem(navigation, {
+    targetType: 'user',
+    targetId: person.id,
+    name: person.displayName,
+  });
 
   return (
     <MenuSheet
@@ -20,7 +20,7 @@ const PersonSheet = ({ person, onClose }) => {
       onClose={onClose}
       items={[
         { title: 'Block', icon: 'cancel', onPress: blockPerson },
-        { title: 'Report', icon: 'flag-outline', onPress: openReport },
+        reportItem,
       ]}
     />
   );

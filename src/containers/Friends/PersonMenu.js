@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import OverflowMenu from '../../components/OverflowMenu';
+import { buildReportMenuItem } from '../../utils/reportMenuItem';
 
 /** `actions` is the result of useRelationshipActions for `person`. */
 const PersonMenu = ({ person, actions }) => {
   const navigation = useNavigation();
   const { id, displayName, relationship } = person;
 
-  const openReport = () =>
-    navigation.navigate('Report', {
-      targetType: 'user',
-      targetId: id,
-      name: displayName,
-    });
+  const reportItem = buildReportMenuItem(navigation, {
+    targetType: 'user',
+    targetId: id,
+    name: displayName,
+  });
 
   const items = [
     relationship === 'outgoing' && {
@@ -26,7 +26,7 @@ const PersonMenu = ({ person, actions }) => {
       onPress: actions.unfriendPerson,
     },
     { title: 'Block', icon: 'cancel', onPress: actions.blockPerson },
-    { title: 'Report', icon: 'flag-outline', onPress: openReport },
+    reportItem,
   ].filter(Boolean);
 
   return (

@@ -1,17 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import EmptyState from '../../components/EmptyState';
 import QueryList from '../../components/QueryList';
-import Section from '../../components/Section';
+import SectionHeading from '../../components/SectionHeading';
 import { SCREEN_MARGIN } from '../../theme';
 import PersonRow from './PersonRow';
 import { useRelationshipSections } from './useRelationshipSections';
 
 const renderItem = ({ heading, person }) =>
   heading ? (
-    <View style={styles.heading}>
-      <Section title={heading} />
-    </View>
+    <SectionHeading style={styles.heading}>{heading}</SectionHeading>
   ) : (
     <PersonRow person={person} />
   );

@@ -7,6 +7,7 @@ import OutcomeCounts from '../../components/OutcomeCounts';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import SectionHeading from '../../components/SectionHeading';
 import { useQueuedCompletions } from '../../store/completionQueue';
 import { useHistory, useHistoryCounts } from '../../store/history';
 import { SCREEN_MARGIN } from '../../theme';
@@ -36,7 +37,7 @@ const History = ({ navigation }) => {
           <Section title="Your totals">
             <OutcomeCounts counts={counts} />
           </Section>
-          <Section title="Newest first" />
+          <SectionHeading>Newest first</SectionHeading>
         </>
       )}
     </View>

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -11,7 +12,6 @@ import ScrollContent from '../../components/ScrollContent';
 import VisibilityPicker from '../../components/VisibilityPicker';
 import { useConfirmation } from '../../store/confirmation';
 import { useCurrentTime } from '../../store/currentTime';
-import { useIsOffline } from '../../store/reachability';
 import BodyField from './BodyField';
 import RecipientsField from './RecipientsField';
 import SignOff from './SignOff';
@@ -37,7 +37,6 @@ const LetterForm = ({ title, ...options }) => {
     useLetterForm(options);
   const { control } = form;
   const requestConfirmation = useConfirmation();
-  const isOffline = useIsOffline();
   const isClosed = getActionState(action, useCurrentTime()) !== 'published';
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
 
@@ -72,15 +71,14 @@ const LetterForm = ({ title, ...options }) => {
           onChange={visibility => form.setValue('visibility', visibility)}
         />
       )}
-      <Button
+      <SubmitButton
+        form={form}
         icon="send"
-        disabled={isOffline || isClosed || !hasCandidates}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.submitForm}>
+        disabled={isClosed || !hasCandidates}>
         {recipients.length > 0
           ? `Send to ${formatQuantity(recipients.length, 'official')}`
           : 'Send'}
-      </Button>
+      </SubmitButton>
     </>
   );
 

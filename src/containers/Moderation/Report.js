@@ -1,15 +1,14 @@
 import { reportSchema } from '@townbell/common/schemas/reports.js';
 
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { useIsOffline } from '../../store/reachability';
 import { useReportMutation } from '../../store/reports';
 import { useToast } from '../../store/toast';
 import { closeScreenIfFocused } from '../../utils/navigation';
@@ -18,7 +17,6 @@ import { TARGET_LABELS } from './targetLabels';
 const Report = ({ navigation, route }) => {
   const { targetType, targetId, name } = route.params;
   const targetLabel = TARGET_LABELS[targetType];
-  const isOffline = useIsOffline();
   const showToast = useToast();
   const { mutateAsync: sendReport } = useReportMutation();
   const form = useSchemaForm({
@@ -35,12 +33,7 @@ const Report = ({ navigation, route }) => {
   const footer = (
     <>
       <FormError control={form.control} />
-      <Button
-        disabled={isOffline}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.submitForm}>
-        Send report
-      </Button>
+      <SubmitButton form={form}>Send report</SubmitButton>
     </>
   );
 

@@ -7,7 +7,7 @@ import QueryFallback from '../../components/QueryFallback';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import SecondaryText from '../../components/SecondaryText';
+import SectionHeading from '../../components/SectionHeading';
 import {
   usePublisherSearch,
   useSuggestedPublishers,
@@ -15,9 +15,7 @@ import {
 import { SCREEN_MARGIN } from '../../theme';
 
 const Heading = ({ children }) => (
-  <SecondaryText role="heading" variant="titleSmall" style={styles.heading}>
-    {children}
-  </SecondaryText>
+  <SectionHeading style={styles.heading}>{children}</SectionHeading>
 );
 
 const NoResults = ({ searchText }) =>

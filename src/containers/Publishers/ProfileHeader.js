@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import FollowButton from '../../components/FollowButton';
 import PublisherSummary from '../../components/PublisherSummary';
-import SecondaryText from '../../components/SecondaryText';
+import SectionHeading from '../../components/SectionHeading';
 import SwitchRow from '../../components/SwitchRow';
 import WebsiteRow from '../../components/WebsiteRow';
 import { useFollowActions } from '../../store/follows';
@@ -35,9 +35,7 @@ const ProfileHeader = ({ publisher }) => {
           {publisher.website && <WebsiteRow url={publisher.website} />}
         </Card>
       )}
-      <SecondaryText role="heading" variant="titleSmall">
-        Active actions
-      </SecondaryText>
+      <SectionHeading>Active actions</SectionHeading>
     </View>
   );
 };

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { CONTACT_METHODS } from '@townbell/common/constants.js';
 import { Text } from 'react-native-paper';
 
 import Button from '../../components/Button';
@@ -11,6 +10,7 @@ import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import { useIsOffline } from '../../store/reachability';
 import { useResults, useResultsExport } from '../../store/results';
+import { listContactMethods } from '../../utils/targets';
 import PushFunnel from '../Notifications/PushFunnel';
 import OfficialResults from './OfficialResults';
 import ResultsSummary from './ResultsSummary';
@@ -47,9 +47,7 @@ const ActionResults = ({ route }) => {
     );
   }
 
-  const hasTargets = results.methods.some(method =>
-    CONTACT_METHODS.includes(method),
-  );
+  const hasTargets = listContactMethods(results.methods).length > 0;
   return (
     <Screen title="Results" footer={<ExportButton actionId={actionId} />}>
       <ScrollContent>

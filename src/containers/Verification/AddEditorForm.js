@@ -1,15 +1,13 @@
 import { newEditorSchema } from '@townbell/common/schemas/publishers.js';
 
-import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { useAddEditor } from '../../store/verification';
 
 const AddEditorForm = ({ publisherId }) => {
-  const isOffline = useIsOffline();
   const showToast = useToast();
   const addMutation = useAddEditor(publisherId);
   const form = useSchemaForm({
@@ -36,14 +34,9 @@ const AddEditorForm = ({ publisherId }) => {
         onSubmitEditing={form.submitForm}
       />
       <FormError control={form.control} />
-      <Button
-        variant="tonal"
-        icon="account-plus-outline"
-        disabled={isOffline}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.submitForm}>
+      <SubmitButton form={form} variant="tonal" icon="account-plus-outline">
         Add editor
-      </Button>
+      </SubmitButton>
     </>
   );
 };

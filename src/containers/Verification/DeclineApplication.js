@@ -1,20 +1,18 @@
 import { declineSchema } from '@townbell/common/schemas/publishers.js';
 import { Text } from 'react-native-paper';
 
-import Button from '../../components/Button';
 import FormError from '../../components/forms/FormError';
+import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { useDeclineApplication } from '../../store/verification';
 
 const DeclineApplication = ({ navigation, route }) => {
   const { publisherId, publisherName } = route.params;
-  const isOffline = useIsOffline();
   const showToast = useToast();
   const declineMutation = useDeclineApplication(publisherId);
   const form = useSchemaForm({
@@ -32,13 +30,9 @@ const DeclineApplication = ({ navigation, route }) => {
     <Screen
       title="Decline application"
       footer={
-        <Button
-          variant="danger"
-          disabled={isOffline}
-          isLoading={form.formState.isSubmitting}
-          onPress={form.submitForm}>
+        <SubmitButton form={form} variant="danger">
           Decline application
-        </Button>
+        </SubmitButton>
       }>
       <ScrollContent>
         <Text variant="bodyLarge">

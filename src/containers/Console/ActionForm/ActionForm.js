@@ -11,7 +11,7 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import { METHOD_LABELS } from '../../../utils/labels';
-import { listContactMethods } from '../actionDescriptions';
+import { listContactMethods } from '../../../utils/targets';
 import ActionPreview from './ActionPreview';
 import DonationField from './DonationField';
 import { FIELD_LABELS } from './fieldLabels';

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import FormError from '../../../components/forms/FormError';
+import SubmitButton from '../../../components/forms/SubmitButton';
 import Notice from '../../../components/Notice';
 import { useIsOffline } from '../../../store/reachability';
 import { FIELD_LABELS } from './fieldLabels';
@@ -43,12 +44,7 @@ const FormFooter = ({ form, isDraft }) => {
           </Button>
         </ButtonRow>
       ) : (
-        <Button
-          disabled={isOffline}
-          isLoading={isSubmitting}
-          onPress={form.submitForm}>
-          Save changes
-        </Button>
+        <SubmitButton form={form}>Save changes</SubmitButton>
       )}
     </>
   );

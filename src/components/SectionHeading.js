@@ -1,0 +1,7 @@
+import SecondaryText from './SecondaryText';
+
+const SectionHeading = props => (
+  <SecondaryText role="heading" variant="titleSmall" {...props} />
+);
+
+export default SectionHeading;
