@@ -1,10 +1,10 @@
+import AddressFields from '../../components/address/AddressFields';
+import SaveProfileButton from '../../components/address/SaveProfileButton';
+import { useAddressForm } from '../../components/address/useAddressForm';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import Screen from '../../components/Screen';
 import { useToast } from '../../store/toast';
 import { closeScreenIfFocused } from '../../utils/navigation';
-import AddressFields from './AddressFields';
-import SaveProfileButton from './SaveProfileButton';
-import { useAddressForm } from './useAddressForm';
 
 const Address = ({ navigation }) => {
   const showToast = useToast();

@@ -1,6 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { profileChangesSchema } from '@townbell/common/schemas/profile.js';
 
+import AddressFields from '../../components/address/AddressFields';
+import NameField from '../../components/address/NameField';
+import SaveProfileButton from '../../components/address/SaveProfileButton';
+import { useAddressForm } from '../../components/address/useAddressForm';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Screen from '../../components/Screen';
@@ -9,10 +13,6 @@ import SecondaryText from '../../components/SecondaryText';
 import { prefetchMyOfficials } from '../../store/officials';
 import { useProfileMutation } from '../../store/session';
 import { closeScreenIfFocused } from '../../utils/navigation';
-import AddressFields from './AddressFields';
-import NameField from './NameField';
-import SaveProfileButton from './SaveProfileButton';
-import { useAddressForm } from './useAddressForm';
 
 const PromptScreen = ({ title, form, children }) => {
   useDiscardGuard(form);

@@ -12,8 +12,8 @@ import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { formatDateTime } from '../../utils/dates';
 import { listContactMethods } from '../../utils/targets';
-import PushAudience from '../Notifications/PushAudience';
 import { describeMethods, describeTargets } from './actionDescriptions';
+import PushAudience from './PushAudience';
 
 const ActionSummary = ({ action }) => (
   <ScrollContent>

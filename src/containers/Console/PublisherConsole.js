@@ -10,9 +10,9 @@ import {
   useOwnPublishers,
   useSelectedPublisherId,
 } from '../../store/ownPublishers';
-import PublisherEvents from '../Events/PublisherEvents';
 import ApplicationStatus from './ApplicationStatus';
 import PublisherActions from './PublisherActions';
+import PublisherEvents from './PublisherEvents';
 import PublisherIntroduction from './PublisherIntroduction';
 import PublisherSwitcher from './PublisherSwitcher';
 
@@ -29,7 +29,7 @@ const TABS = [
     label: 'Events',
     List: PublisherEvents,
     createLabel: 'New event',
-    formScreenName: 'EventForm',
+    formScreenName: 'EventEditor',
   },
 ];
 

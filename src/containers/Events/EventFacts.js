@@ -5,7 +5,11 @@ import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import LinkRow from '../../components/LinkRow';
 import Row from '../../components/Row';
-import { formatAttendance, formatCapacity, formatSchedule } from './eventTexts';
+import {
+  formatAttendance,
+  formatCapacity,
+  formatSchedule,
+} from '../../utils/eventText';
 
 const EventFacts = ({ event, phase }) => {
   const navigation = useNavigation();

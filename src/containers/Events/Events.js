@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import EmptyState from '../../components/EmptyState';
+import EventCard from '../../components/events/EventCard';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import { useUpcomingEvents } from '../../store/events';
 import { useUser } from '../../store/session';
-import EventCard from './EventCard';
 import EventFilters from './EventFilters';
 
 const Events = () => {

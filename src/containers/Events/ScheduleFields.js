@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 
 import DateTimeField from '../../components/forms/DateTimeField';
 import SelectField from '../../components/forms/SelectField';
+import { listTimeZoneOptions } from '../../utils/timeZones';
 import { addToWallClock, subtractWallClocks } from '../../utils/wallClock';
-import { listTimeZoneOptions } from './timeZones';
 
 const DEFAULT_DURATION_MS = HOUR_MS;
 

@@ -1,7 +1,7 @@
 import EventDetail from './EventDetail';
-import EventForm from './EventForm';
+import EventEditor from './EventEditor';
 
 export default [
   { name: 'Event', component: EventDetail, path: 'events/:eventId' },
-  { name: 'EventForm', component: EventForm },
+  { name: 'EventEditor', component: EventEditor },
 ];

@@ -31,7 +31,7 @@ export function useEventCommands(eventId) {
   const mutation = useEventOperationMutation(eventId);
   const confirmAndMutate = useConfirmedMutation(mutation);
 
-  const openForm = id => navigation.navigate('EventForm', { eventId: id });
+  const openForm = id => navigation.navigate('EventEditor', { eventId: id });
 
   return {
     isPending: mutation.isPending,

@@ -4,8 +4,8 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { useFeed } from '../../store/feeds';
-import NotificationBell from '../Notifications/NotificationBell';
 import FeedList from './FeedList';
+import NotificationBell from './NotificationBell';
 
 const ForYou = ({ navigation }) => {
   const feed = useFeed('for-you');

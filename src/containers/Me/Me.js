@@ -1,10 +1,10 @@
 import Card from '../../components/Card';
 import LinkRow from '../../components/LinkRow';
+import NotificationsOffRow from '../../components/NotificationsOffRow';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import { useUser } from '../../store/session';
-import NotificationsOffRow from '../Notifications/NotificationsOffRow';
 import DefaultVisibilityRow from './DefaultVisibilityRow';
 import HistorySummary from './HistorySummary';
 import ProfileSummary from './ProfileSummary';

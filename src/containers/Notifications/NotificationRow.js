@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import Age from '../../components/Age';
+import AppIcon from '../../components/AppIcon';
 import Avatar from '../../components/Avatar';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { useOpenNotification } from '../../store/notificationPresses';
-import AppIcon from './AppIcon';
 
 const NotificationRow = ({ notification }) => {
   const { title, body, data, createdAt, isRead, isExpired } = notification;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import NotificationsOffRow from '../../components/NotificationsOffRow';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import SecondaryText from '../../components/SecondaryText';
@@ -13,7 +14,6 @@ import { useFollowActions, useFollowedPublishers } from '../../store/follows';
 import { useIsOffline } from '../../store/reachability';
 import { SCREEN_MARGIN } from '../../theme';
 import DeliverySetting from './DeliverySetting';
-import NotificationsOffRow from './NotificationsOffRow';
 
 const PublisherSwitch = ({ publisher }) => {
   const { setNotify } = useFollowActions(publisher);

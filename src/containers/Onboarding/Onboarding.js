@@ -1,7 +1,7 @@
+import AddressFields from '../../components/address/AddressFields';
+import SaveProfileButton from '../../components/address/SaveProfileButton';
+import { useAddressForm } from '../../components/address/useAddressForm';
 import Screen from '../../components/Screen';
-import AddressFields from '../Address/AddressFields';
-import SaveProfileButton from '../Address/SaveProfileButton';
-import { useAddressForm } from '../Address/useAddressForm';
 import FinishButton from './FinishButton';
 
 const Onboarding = ({ navigation }) => {

@@ -11,8 +11,8 @@ import Section from '../../components/Section';
 import { useIsOffline } from '../../store/reachability';
 import { useResults, useResultsExport } from '../../store/results';
 import { listContactMethods } from '../../utils/targets';
-import PushFunnel from '../Notifications/PushFunnel';
 import OfficialResults from './OfficialResults';
+import PushFunnel from './PushFunnel';
 import ResultsSummary from './ResultsSummary';
 
 const ExportButton = ({ actionId }) => {

@@ -86,18 +86,18 @@ export const STAFF_TOURS = [
         expectedText: 'Delete draft',
       },
       {
-        screen: 'EventForm',
+        screen: 'EventEditor',
         steps: [pressButtons('Edit')],
         expectedText: 'Edit event',
       },
       {
-        screen: 'EventForm',
+        screen: 'EventEditor',
         variant: 'time zone picker',
         steps: [pressButtons(/^Time zone:/)],
         expectedText: 'Pacific Time',
       },
       {
-        screen: 'EventForm',
+        screen: 'EventEditor',
         variant: 'time picker',
         steps: [pressButtons('Back', /^Start time:/)],
         expectedText: 'AM or PM',

@@ -2,9 +2,9 @@ import { formatOfficialName, formatSeat } from '@townbell/common/officials.js';
 import { isSameSeat, matchSeat } from '@townbell/common/seats.js';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import Card from '../../components/Card';
-import ChoiceRow from '../../components/ChoiceRow';
-import FieldFrame from '../../components/forms/FieldFrame';
+import Card from '../Card';
+import ChoiceRow from '../ChoiceRow';
+import FieldFrame from '../forms/FieldFrame';
 
 const QUESTION = 'Your ZIP code spans districts. Which is yours?';
 

@@ -1,9 +1,9 @@
 import { countFreeSeats } from '@townbell/common/events.js';
 import { formatCount, formatQuantity } from '@townbell/common/text.js';
 
-import { formatTime, formatWeekdayDate } from '../../utils/dates';
-import { createTimeOfDay, splitWallClock } from '../../utils/wallClock';
+import { formatTime, formatWeekdayDate } from './dates';
 import { abbreviateTimeZone, formatTimeZone } from './timeZones';
+import { createTimeOfDay, splitWallClock } from './wallClock';
 
 function formatWallClock(wallClock) {
   const parts = splitWallClock(wallClock);

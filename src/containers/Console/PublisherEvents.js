@@ -1,7 +1,7 @@
 import EmptyState from '../../components/EmptyState';
+import EventCard from '../../components/events/EventCard';
 import QueryList from '../../components/QueryList';
 import { usePublisherEvents } from '../../store/events';
-import EventCard from './EventCard';
 
 /** A publisher's events in every state, for its editors. */
 const PublisherEvents = ({ publisherId }) => {

@@ -2,7 +2,7 @@ import { formatCount } from '@townbell/common/text.js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import SecondaryText from '../../components/SecondaryText';
+import SecondaryText from './SecondaryText';
 
 const FigureLine = ({ label, count, note }) => (
   <View accessible style={styles.line}>

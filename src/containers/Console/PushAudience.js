@@ -1,13 +1,13 @@
 import { buildActionPushText, DAILY_PUSH_CAP } from '@townbell/common/push.js';
 
+import AppIcon from '../../components/AppIcon';
 import Card from '../../components/Card';
+import FigureLine from '../../components/FigureLine';
 import InlineQueryFallback from '../../components/InlineQueryFallback';
 import Row from '../../components/Row';
 import SecondaryText from '../../components/SecondaryText';
 import Section from '../../components/Section';
 import { usePushAudience } from '../../store/notifications';
-import AppIcon from './AppIcon';
-import FigureLine from './FigureLine';
 
 const AudienceFigures = ({ audience }) => (
   <Card>

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import Card from '../../components/Card';
-import PublisherByline from '../../components/PublisherByline';
-import SecondaryText from '../../components/SecondaryText';
-import SplitRow from '../../components/SplitRow';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
+import { formatAttendance, formatStart } from '../../utils/eventText';
+import Card from '../Card';
+import PublisherByline from '../PublisherByline';
+import SecondaryText from '../SecondaryText';
+import SplitRow from '../SplitRow';
+import { useIsTextLarge } from '../useIsTextLarge';
 import DateTile from './DateTile';
 import EventPill from './EventPill';
-import { formatAttendance, formatStart } from './eventTexts';
 
 /** `isInConsole` shows the event's state in place of its host and the viewer's RSVP. */
 const EventCard = ({ event, isInConsole = false }) => {

@@ -1,9 +1,9 @@
-import SelectField from '../../components/forms/SelectField';
 import {
   STATE_OPTIONS,
   getDefaultDistrict,
   listDistrictOptions,
 } from '../../utils/seats';
+import SelectField from '../forms/SelectField';
 
 const UNKNOWN_DISTRICT_OPTION = { value: null, label: "I'm not sure" };
 

@@ -1,7 +1,7 @@
 import { countFreeSeats, getEventPhase } from '@townbell/common/events.js';
 
-import Pill from '../../components/Pill';
 import { useCurrentTime } from '../../store/currentTime';
+import Pill from '../Pill';
 
 const PHASE_PILLS = {
   draft: { label: 'Draft', icon: 'pencil-outline' },

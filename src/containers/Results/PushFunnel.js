@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
-import ProgressBar from '../../components/ProgressBar';
+import FigureLine from '../../components/FigureLine';
 import InlineQueryFallback from '../../components/InlineQueryFallback';
+import ProgressBar from '../../components/ProgressBar';
 import SecondaryText from '../../components/SecondaryText';
 import Section from '../../components/Section';
 import { usePushFunnel } from '../../store/notifications';
-import FigureLine from './FigureLine';
 
 const STAGES = [
   { label: 'Sent', key: 'sentCount' },

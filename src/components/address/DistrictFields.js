@@ -2,9 +2,9 @@ import { isManualSeat } from '@townbell/common/seats.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import { useUrlOpener } from '../../components/useUrlOpener';
+import Button from '../Button';
+import Notice from '../Notice';
+import { useUrlOpener } from '../useUrlOpener';
 import DelegationPreview from './DelegationPreview';
 import DistrictCandidates from './DistrictCandidates';
 import SeatPickers from './SeatPickers';

@@ -1,9 +1,9 @@
-import Card from '../../components/Card';
-import DelegationNotices from '../../components/DelegationNotices';
-import OfficialRow from '../../components/OfficialRow';
-import InlineQueryFallback from '../../components/InlineQueryFallback';
-import Section from '../../components/Section';
 import { useDelegation } from '../../store/officials';
+import Card from '../Card';
+import DelegationNotices from '../DelegationNotices';
+import InlineQueryFallback from '../InlineQueryFallback';
+import OfficialRow from '../OfficialRow';
+import Section from '../Section';
 
 const DelegationPreview = ({ seat }) => {
   const query = useDelegation(seat);

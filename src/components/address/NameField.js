@@ -1,4 +1,4 @@
-import TextField from '../../components/forms/TextField';
+import TextField from '../forms/TextField';
 
 const NameField = props => (
   <TextField

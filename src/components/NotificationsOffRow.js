@@ -1,7 +1,7 @@
-import Card from '../../components/Card';
-import LinkRow from '../../components/LinkRow';
-import { useNotificationPermission } from '../../store/notificationPermission';
-import { useDevice } from '../../store/runtimeContext';
+import { useNotificationPermission } from '../store/notificationPermission';
+import { useDevice } from '../store/runtimeContext';
+import Card from './Card';
+import LinkRow from './LinkRow';
 
 const NotificationsOffRow = () => {
   const { notifications } = useDevice();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import BellMark from '../../components/BellMark';
-import { BRAND_COLORS } from '../../theme';
+import { BRAND_COLORS } from '../theme';
+import BellMark from './BellMark';
 
 const AppIcon = () => (
   <View style={styles.tile}>

@@ -5,10 +5,10 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useDistricts } from '../../store/officials';
 import { useProfileMutation, useUser } from '../../store/session';
 import { getDefaultDistrict } from '../../utils/seats';
+import { useSchemaForm } from '../forms/useSchemaForm';
 
 function createFormSchema(isZipRequired) {
   return profileChangesSchema

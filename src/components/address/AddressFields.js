@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import TextField from '../../components/forms/TextField';
-import InlineQueryFallback from '../../components/InlineQueryFallback';
-import ScrollContent from '../../components/ScrollContent';
-import SecondaryText from '../../components/SecondaryText';
+import TextField from '../forms/TextField';
+import InlineQueryFallback from '../InlineQueryFallback';
+import ScrollContent from '../ScrollContent';
+import SecondaryText from '../SecondaryText';
 import DistrictFields from './DistrictFields';
 import NameField from './NameField';
 

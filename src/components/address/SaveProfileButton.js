@@ -1,5 +1,5 @@
-import FormError from '../../components/forms/FormError';
-import SubmitButton from '../../components/forms/SubmitButton';
+import FormError from '../forms/FormError';
+import SubmitButton from '../forms/SubmitButton';
 
 const SaveProfileButton = ({ form, children }) => {
   const { control, isLookupPending } = form;
