@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import Overlay from './Overlay';
 import Headline from './Headline';
+import Overlay from './Overlay';
 
 const Dialog = ({ title, onClose, children }) => {
   const { colors } = useTheme();

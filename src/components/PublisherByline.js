@@ -3,8 +3,8 @@ import { Text } from 'react-native-paper';
 
 import Age from './Age';
 import Avatar from './Avatar';
-import VerifiedBadge from './VerifiedBadge';
 import { useIsTextLarge } from './useIsTextLarge';
+import VerifiedBadge from './VerifiedBadge';
 
 const PublisherByline = ({ publisher, publishedAt }) => {
   const isTextLarge = useIsTextLarge();

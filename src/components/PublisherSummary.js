@@ -5,8 +5,8 @@ import { Text } from 'react-native-paper';
 
 import { PUBLISHER_TYPE_LABELS } from '../utils/labels';
 import Pill from './Pill';
-import SecondaryText from './SecondaryText';
 import ProfileHeading from './ProfileHeading';
+import SecondaryText from './SecondaryText';
 
 function describeType({ type, official }) {
   return official

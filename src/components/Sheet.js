@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Overlay from './Overlay';
 import Headline from './Headline';
+import Overlay from './Overlay';
 
 // The library's own handle and background are announced as sliders.
 const Handle = () => {

@@ -30,7 +30,7 @@ export function useDirectorySearch(searchText) {
 }
 
 /** Edits the official, or adds one when `officialId` is undefined. */
-export function useOfficialMutation(officialId) {
+export function useSaveOfficial(officialId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: fields =>

@@ -27,7 +27,7 @@ function applyEditorChange(queryClient, event) {
   invalidateEventLists(queryClient);
 }
 
-export function useRsvpMutation(eventId) {
+export function useSaveRsvp(eventId) {
   const queryClient = useQueryClient();
   const showToast = useToast();
   return useMutation({
@@ -38,7 +38,7 @@ export function useRsvpMutation(eventId) {
 }
 
 /** Saves content to `eventId`, or as a new draft of `publisherId` without one. */
-export function useEventSaveMutation({ eventId, publisherId }) {
+export function useSaveEvent({ eventId, publisherId }) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: content =>
@@ -50,7 +50,7 @@ export function useEventSaveMutation({ eventId, publisherId }) {
 }
 
 /** The mutation's variable is "cancel", "delete", "duplicate" or "publish". */
-export function useEventOperationMutation(eventId) {
+export function useRunEventOperation(eventId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: operation => REQUESTS_BY_OPERATION[operation](eventId),

@@ -64,7 +64,7 @@ export function useSendLetters(actionId) {
   };
 }
 
-export function useLetterRetry(completionId) {
+export function useRetryLetter(completionId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => retryLetter(completionId),

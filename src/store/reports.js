@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { createReport, fetchOpenReports, resolveReport } from '../api/reports';
 import { usePagedQuery } from './pagedQuery';
 
-export function useReportMutation() {
+export function useCreateReport() {
   return useMutation({ mutationFn: report => createReport(report) });
 }
 
@@ -12,7 +12,7 @@ export function useOpenReports() {
 }
 
 /** The mutation's variable is "dismiss", "remove" or "suspend". */
-export function useResolutionMutation(reportId) {
+export function useResolveReport(reportId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: operation => resolveReport(reportId, operation),

@@ -22,7 +22,7 @@ export function useResults(actionId, { isFocused }) {
   });
 }
 
-export function useResultsExport(actionId) {
+export function useExportResults(actionId) {
   const { shareCsvFile } = useDevice();
   return useMutation({
     mutationFn: async () =>

@@ -78,11 +78,15 @@ export function useSessionActions() {
     requestSignInCode,
     signIn: credentials => signIn(store, credentials),
     signOut: () => signOut(store),
-    deleteAccount: () => deleteAccount(store),
   };
 }
 
-export function useProfileMutation() {
+export function useDeleteAccount() {
+  const store = useStore();
+  return useMutation({ mutationFn: () => deleteAccount(store) });
+}
+
+export function useUpdateProfile() {
   const store = useStore();
   return useMutation({
     mutationFn: changes => patchMe(changes),

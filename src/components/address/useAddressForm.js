@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useDistricts } from '../../store/officials';
-import { useProfileMutation, useUser } from '../../store/session';
+import { useUpdateProfile, useUser } from '../../store/session';
 import { getDefaultDistrict } from '../../utils/seats';
 import { useSchemaForm } from '../forms/useSchemaForm';
 
@@ -44,7 +44,7 @@ function setSeatValues(setValue, { state, district, isChoicePending = false }) {
  */
 export function useAddressForm({ isZipRequired, onSaved }) {
   const user = useUser();
-  const profileMutation = useProfileMutation();
+  const profileMutation = useUpdateProfile();
   const form = useSchemaForm({
     schema: createFormSchema(isZipRequired),
     defaultValues: {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
-import FieldFrame from './FieldFrame';
 import { useIsTextLarge } from '../useIsTextLarge';
+import FieldFrame from './FieldFrame';
 
 /** Radio buttons in a grid, for `options` whose labels are a few characters. */
 const ChoiceGrid = ({ label, options, value, onChange }) => {

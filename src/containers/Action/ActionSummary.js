@@ -3,9 +3,9 @@ import { Text } from 'react-native-paper';
 
 import ActionCount from '../../components/ActionCount';
 import DeadlinePill from '../../components/DeadlinePill';
+import Headline from '../../components/Headline';
 import Notice from '../../components/Notice';
 import PublisherByline from '../../components/PublisherByline';
-import Headline from '../../components/Headline';
 
 // Only editors and admins can open a draft or a removed action.
 const STATE_MESSAGES = {

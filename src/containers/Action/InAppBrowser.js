@@ -14,7 +14,7 @@ import Spinner from '../../components/Spinner';
 import { useUrlOpener } from '../../components/useUrlOpener';
 import { useDevice } from '../../store/runtimeContext';
 
-const Overlay = ({ children }) => {
+const PageFallback = ({ children }) => {
   const { colors } = useTheme();
   return (
     <View
@@ -25,19 +25,19 @@ const Overlay = ({ children }) => {
 };
 
 const renderLoading = () => (
-  <Overlay>
+  <PageFallback>
     <Spinner />
-  </Overlay>
+  </PageFallback>
 );
 
 const renderError = () => (
-  <Overlay>
+  <PageFallback>
     <EmptyState
       icon="web-off"
       title="This page didn't load"
       message="Check your connection, or open it in your browser."
     />
-  </Overlay>
+  </PageFallback>
 );
 
 /** Shows the https page at `url` under its current host. `children` go in the footer. */

@@ -4,8 +4,8 @@ import { isChamberTargeted } from '@townbell/common/targets.js';
 
 import Button from '../../components/Button';
 import DelegationNotices from '../../components/DelegationNotices';
-import Notice from '../../components/Notice';
 import InlineQueryFallback from '../../components/InlineQueryFallback';
+import Notice from '../../components/Notice';
 
 const AddressNotice = ({ message, buttonLabel }) => {
   const navigation = useNavigation();

@@ -10,10 +10,10 @@ import { StyleSheet, View } from 'react-native';
 
 import IconButton from '../../components/IconButton';
 import OfficialRow from '../../components/OfficialRow';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { canUseChannel } from '../../utils/targets';
 import ContactStatuses from './ContactStatuses';
 import OfficialSheet from './OfficialSheet';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 function describeMainContact(official, action) {
   if (action.methods.includes('call')) {

@@ -11,7 +11,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SecondaryText from '../../components/SecondaryText';
 import { prefetchMyOfficials } from '../../store/officials';
-import { useProfileMutation } from '../../store/session';
+import { useUpdateProfile } from '../../store/session';
 import { closeScreenIfFocused } from '../../utils/navigation';
 
 const PromptScreen = ({ title, form, children }) => {
@@ -26,7 +26,7 @@ const PromptScreen = ({ title, form, children }) => {
 };
 
 const NamePrompt = ({ onSaved }) => {
-  const profileMutation = useProfileMutation();
+  const profileMutation = useUpdateProfile();
   const form = useSchemaForm({
     schema: profileChangesSchema,
     defaultValues: { displayName: '' },

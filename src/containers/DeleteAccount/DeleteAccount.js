@@ -7,10 +7,9 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
-import { useAccountDeletionMutation } from '../../store/accountDeletion';
 import { useConfirmation } from '../../store/confirmation';
 import { useIsOffline } from '../../store/reachability';
-import { useUser } from '../../store/session';
+import { useDeleteAccount, useUser } from '../../store/session';
 
 const SECTIONS = {
   'What we erase': [
@@ -50,7 +49,7 @@ const DeleteAccount = () => {
   const { email } = useUser();
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
-  const { mutate, isPending, error } = useAccountDeletionMutation();
+  const { mutate, isPending, error } = useDeleteAccount();
 
   const confirmDeletion = async () => {
     const isConfirmed = await requestConfirmation({

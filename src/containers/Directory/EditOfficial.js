@@ -13,7 +13,7 @@ import ScrollContent from '../../components/ScrollContent';
 import SecondaryText from '../../components/SecondaryText';
 import SwitchRow from '../../components/SwitchRow';
 import { useConfirmation } from '../../store/confirmation';
-import { useOfficialMutation } from '../../store/directory';
+import { useSaveOfficial } from '../../store/directory';
 import { useToast } from '../../store/toast';
 import { closeScreenIfFocused } from '../../utils/navigation';
 import ContactFields from './ContactFields';
@@ -55,7 +55,7 @@ const ActiveField = ({ control }) => {
 
 const EditOfficial = ({ navigation, route }) => {
   const { official } = route.params;
-  const officialMutation = useOfficialMutation(official?.id);
+  const officialMutation = useSaveOfficial(official?.id);
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const form = useSchemaForm({

@@ -1,6 +1,7 @@
 import { getEventPhase } from '@townbell/common/events.js';
 import { Text } from 'react-native-paper';
 
+import Headline from '../../components/Headline';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -13,7 +14,6 @@ import EventFacts from './EventFacts';
 import EventMenu from './EventMenu';
 import EventNotice from './EventNotice';
 import RsvpButtons from './RsvpButtons';
-import Headline from '../../components/Headline';
 
 const FOOTERS_BY_PHASE = { draft: DraftButtons, published: RsvpButtons };
 

@@ -10,7 +10,7 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { useEventSaveMutation } from '../../store/eventMutations';
+import { useSaveEvent } from '../../store/eventMutations';
 import { useUser } from '../../store/session';
 import { useToast } from '../../store/toast';
 import { pickChangedFields } from '../../utils/changes';
@@ -52,7 +52,7 @@ const EventForm = ({ event, publisherId }) => {
   // `event` can be refetched while the form keeps its first values.
   const [initialEvent] = useState(event);
   const isPublished = event?.status === 'published';
-  const { mutateAsync: saveEvent } = useEventSaveMutation({
+  const { mutateAsync: saveEvent } = useSaveEvent({
     eventId: event?.id,
     publisherId,
   });

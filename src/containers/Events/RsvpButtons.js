@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import SecondaryText from '../../components/SecondaryText';
 import { useConfirmation } from '../../store/confirmation';
-import { useRsvpMutation } from '../../store/eventMutations';
+import { useSaveRsvp } from '../../store/eventMutations';
 import { useIsOffline } from '../../store/reachability';
 import { useUser } from '../../store/session';
 import { useToast } from '../../store/toast';
@@ -37,7 +37,7 @@ const FULL_EVENT_QUESTIONS = {
 
 const RsvpButtons = ({ event }) => {
   const { visibilityDefault } = useUser();
-  const { mutate, isPending, variables } = useRsvpMutation(event.id);
+  const { mutate, isPending, variables } = useSaveRsvp(event.id);
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useConfirmedMutation } from '../../store/confirmedMutation';
-import { useEventOperationMutation } from '../../store/eventMutations';
+import { useRunEventOperation } from '../../store/eventMutations';
 import { closeScreenIfFocused } from '../../utils/navigation';
 
 const PUBLISH_QUESTION = {
@@ -28,7 +28,7 @@ const DELETE_QUESTION = {
 /** Returns what an editor can do with an event, and `isPending`. */
 export function useEventCommands(eventId) {
   const navigation = useNavigation();
-  const mutation = useEventOperationMutation(eventId);
+  const mutation = useRunEventOperation(eventId);
   const confirmAndMutate = useConfirmedMutation(mutation);
 
   const openForm = id => navigation.navigate('EventEditor', { eventId: id });

@@ -7,9 +7,9 @@ import Age from '../../components/Age';
 import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
 import SecondaryText from '../../components/SecondaryText';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { FONTS, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme';
 import { describeActivity, getActivityIcon } from '../../utils/activityText';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 /** The text opens the action or event; another person's avatar calls `onSelectPerson`. */
 const ActivityRow = ({ activity, isOwn, onSelectPerson }) => {

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import Card from '../../components/Card';
-import { useActionCounters } from '../../store/counters';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 import SecondaryText from '../../components/SecondaryText';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
+import { useActionCounters } from '../../store/counters';
 
 const MostActiveCard = ({ action }) => {
   const navigation = useNavigation();

@@ -5,12 +5,12 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useProfilePrompt } from '../../components/useProfilePrompt';
 import { useIsOffline } from '../../store/reachability';
 import { useRelationshipActions } from '../../store/relationshipActions';
 import { SCREEN_MARGIN } from '../../theme';
 import PersonMenu from './PersonMenu';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 
 const PersonRow = ({ person, description }) => {
   const { displayName, relationship } = person;

@@ -1,10 +1,10 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useLetterRetry } from '../../store/letters';
+import { useRetryLetter } from '../../store/letters';
 import { useIsOffline } from '../../store/reachability';
 
 const RetryButton = ({ completionId, variant }) => {
-  const retry = useLetterRetry(completionId);
+  const retry = useRetryLetter(completionId);
   const isOffline = useIsOffline();
   return (
     <>

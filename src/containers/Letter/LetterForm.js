@@ -38,7 +38,7 @@ const LetterForm = ({ title, ...options }) => {
   const { control } = form;
   const requestConfirmation = useConfirmation();
   const isClosed = getActionState(action, useCurrentTime()) !== 'published';
-  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
 
   const invalidField = Object.keys(FIELD_REMINDERS).find(
     name => form.formState.errors[name],
@@ -64,7 +64,7 @@ const LetterForm = ({ title, ...options }) => {
           message={FIELD_REMINDERS[invalidField]}
         />
       )}
-      {!isTyping && (
+      {!isKeyboardVisible && (
         <VisibilityPicker
           isInFooter
           value={values.visibility}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import LinkRow from '../../components/LinkRow';
 import VisibilitySheet from '../../components/VisibilitySheet';
-import { useProfileMutation } from '../../store/session';
+import { useUpdateProfile } from '../../store/session';
 import { useToast } from '../../store/toast';
 import { VISIBILITY_LABELS } from '../../utils/labels';
 
@@ -10,7 +10,7 @@ const TITLE = 'Who sees your activity';
 
 const DefaultVisibilityRow = ({ visibility }) => {
   const [isOpen, setIsOpen] = useState(false);
-  const profileMutation = useProfileMutation();
+  const profileMutation = useUpdateProfile();
   const showToast = useToast();
 
   const saveVisibility = visibilityDefault =>

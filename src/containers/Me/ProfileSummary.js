@@ -1,7 +1,7 @@
 import { formatSeat } from '@townbell/common/officials.js';
 
-import SecondaryText from '../../components/SecondaryText';
 import ProfileHeading from '../../components/ProfileHeading';
+import SecondaryText from '../../components/SecondaryText';
 
 const ProfileSummary = ({ user }) => {
   const location = [user.state && formatSeat(user), user.zip]

@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { useReportMutation } from '../../store/reports';
+import { useCreateReport } from '../../store/reports';
 import { useToast } from '../../store/toast';
 import { closeScreenIfFocused } from '../../utils/navigation';
 import { TARGET_LABELS } from './targetLabels';
@@ -18,7 +18,7 @@ const Report = ({ navigation, route }) => {
   const { targetType, targetId, name } = route.params;
   const targetLabel = TARGET_LABELS[targetType];
   const showToast = useToast();
-  const { mutateAsync: sendReport } = useReportMutation();
+  const { mutateAsync: sendReport } = useCreateReport();
   const form = useSchemaForm({
     schema: reportSchema,
     defaultValues: { targetType, targetId, reason: '' },

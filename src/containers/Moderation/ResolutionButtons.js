@@ -2,7 +2,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import { useConfirmedMutation } from '../../store/confirmedMutation';
 import { useIsOffline } from '../../store/reachability';
-import { useResolutionMutation } from '../../store/reports';
+import { useResolveReport } from '../../store/reports';
 
 const SANCTIONS = {
   action: {
@@ -30,7 +30,7 @@ const SANCTIONS = {
 const ResolutionButtons = ({ report }) => {
   const { operation, label, effect, successMessage } =
     SANCTIONS[report.targetType];
-  const mutation = useResolutionMutation(report.id);
+  const mutation = useResolveReport(report.id);
   const confirmAndMutate = useConfirmedMutation(mutation);
   const isDisabled = useIsOffline() || mutation.isPending;
 

@@ -1,11 +1,11 @@
 import Button from '../../components/Button';
 import { useIsOffline } from '../../store/reachability';
-import { useProfileMutation } from '../../store/session';
+import { useUpdateProfile } from '../../store/session';
 import { useToast } from '../../store/toast';
 
 /** Ends onboarding. Routes then replaces these screens with the tabs. */
 const FinishButton = props => {
-  const profileMutation = useProfileMutation();
+  const profileMutation = useUpdateProfile();
   const isOffline = useIsOffline();
   const showToast = useToast();
 

@@ -9,14 +9,14 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import { useIsOffline } from '../../store/reachability';
-import { useResults, useResultsExport } from '../../store/results';
+import { useResults, useExportResults } from '../../store/results';
 import { listContactMethods } from '../../utils/targets';
 import OfficialResults from './OfficialResults';
 import PushFunnel from './PushFunnel';
 import ResultsSummary from './ResultsSummary';
 
 const ExportButton = ({ actionId }) => {
-  const csvExport = useResultsExport(actionId);
+  const csvExport = useExportResults(actionId);
   const isOffline = useIsOffline();
   return (
     <>

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import ChoiceChips from '../../../components/ChoiceChips';
 import DelegationNotices from '../../../components/DelegationNotices';
 import FieldFrame from '../../../components/forms/FieldFrame';
-import Notice from '../../../components/Notice';
 import InlineQueryFallback from '../../../components/InlineQueryFallback';
+import Notice from '../../../components/Notice';
 import { useDelegation, useOfficial } from '../../../store/officials';
 import MessagePreviews from './MessagePreviews';
 

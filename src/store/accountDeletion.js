@@ -1,8 +1,0 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useSessionActions } from './session';
-
-export function useAccountDeletionMutation() {
-  const { deleteAccount } = useSessionActions();
-  return useMutation({ mutationFn: deleteAccount });
-}
