@@ -10,7 +10,7 @@ const UNREACHABLE_ERROR = {
 };
 
 /** A failed request. `message` and `fields` are written for the user. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(response) {
     const { code, message, fields } = response?.data?.error?.code
       ? response.data.error

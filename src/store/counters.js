@@ -8,7 +8,7 @@ import { useSubscription } from './subscriptions';
 const countersAtomFamily = atomFamily(() => atom({ counterVersion: -1 }));
 
 /** Keeps the newest counters of an action; a late update is ignored. */
-export function recordCounters(
+function recordCounters(
   store,
   actionId,
   { completionCount, signerCount, counterVersion },
