@@ -1,9 +1,8 @@
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
+import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { sql } from '../platform/database.js';
 import { getUserRoom } from '../platform/sockets.js';
-
-const LETTER_CHANGED = 'letterChanged';
 
 export function announceLetterChange(
   { announcer },
@@ -11,13 +10,13 @@ export function announceLetterChange(
   { userId, completionId },
 ) {
   transaction.onCommit(() =>
-    announcer.announce(LETTER_CHANGED, { userId, completionId }),
+    announcer.announce(ANNOUNCEMENTS.letterChanged, { userId, completionId }),
   );
 }
 
 /** Emits letter:changed to the senders who are connected to this process. */
 export function startStatusEvents({ announcer, database, io }) {
-  announcer.subscribe(LETTER_CHANGED, async changes => {
+  announcer.subscribe(ANNOUNCEMENTS.letterChanged, async changes => {
     const completionIds = changes
       .filter(({ userId }) => io.sockets.adapter.rooms.has(getUserRoom(userId)))
       .map(({ completionId }) => completionId);

@@ -18,8 +18,8 @@ export const ANNOUNCEMENTS = {
   completionChanged: 'completionChanged',
   /** `{ eventId }`: edited after publishing, cancelled or removed. */
   eventChanged: 'eventChanged',
-  /** `{ userId, publisherId }`: followed or unfollowed. */
-  followChanged: 'followChanged',
+  /** `{ userId, completionId }`: a letter was queued, sent or refused. */
+  letterChanged: 'letterChanged',
   /** `{ userIds }`: the friendship or a block between two users changed. */
   relationshipChanged: 'relationshipChanged',
   /** `{ rsvpId, previousVisibility, relationships }`, as in completionChanged. */
