@@ -110,7 +110,7 @@ export async function startServer({
     clearTimeout(abortTimer);
 
     await Promise.all(stopFunctions.map(stopFeature => stopFeature?.()));
-    announcer.flush();
+    announcer.flushAnnouncements();
     codeMailer.close();
     await closeAdapter();
     await database.close();

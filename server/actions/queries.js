@@ -29,14 +29,14 @@ export async function getAction(context, user, actionId) {
 /** Pages through a publisher's open actions, newest first. */
 export async function listOpenActions(context, viewerId, publisherId, page) {
   const { after, limit } = page;
-  const afterFilter = after
+  const cursorCondition = after
     ? sql`AND (actions.published_at, actions.id) < (${after[0]}::timestamptz, ${after[1]}::uuid)`
     : empty;
   const rows = await context.database.query(sql`
     SELECT ${selectActionColumns(viewerId)}
     FROM actions JOIN publishers ON publishers.id = actions.publisher_id
-    WHERE actions.publisher_id = ${publisherId} AND actions.state = 'published'
-      AND (actions.deadline IS NULL OR actions.deadline > ${context.clock.now()}) ${afterFilter}
+    WHERE actions.publisher_id = ${publisherId}
+      AND is_action_open(actions.state, actions.deadline, ${context.clock.now()}) ${cursorCondition}
     ORDER BY actions.published_at DESC, actions.id DESC
     LIMIT ${limit + 1}`);
   const actions = await buildActionViews(context, rows);
@@ -47,13 +47,13 @@ export async function listOpenActions(context, viewerId, publisherId, page) {
 export async function listAllActions(context, userId, publisherId, page) {
   await requireEditor(context.database, userId, publisherId);
   const { after, limit } = page;
-  const afterFilter = after
+  const cursorCondition = after
     ? sql`AND (actions.created_at, actions.id) < (${after[0]}::timestamptz, ${after[1]}::uuid)`
     : empty;
   const rows = await context.database.query(sql`
     SELECT ${selectActionColumns(userId)}
     FROM actions JOIN publishers ON publishers.id = actions.publisher_id
-    WHERE actions.publisher_id = ${publisherId} ${afterFilter}
+    WHERE actions.publisher_id = ${publisherId} ${cursorCondition}
     ORDER BY actions.created_at DESC, actions.id DESC
     LIMIT ${limit + 1}`);
   const actions = await buildActionViews(context, rows);

@@ -2,8 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 
 import { withClient } from '../platform/database.js';
-
-const MIGRATIONS_DIRECTORY = new URL('../migrations', import.meta.url);
+import { MIGRATIONS_DIRECTORY } from '../platform/migrations.js';
 
 async function listAppliedMigrations(client) {
   const tables = await client.query(

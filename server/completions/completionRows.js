@@ -47,7 +47,7 @@ function convertToRecord(completion, now) {
 
 /**
  * Inserts `completions` with their participants and counts in one statement, and
- * returns the inserted rows with `participantId`. It inserts at most one per user,
+ * returns the inserted rows. It inserts at most one per user,
  * and skips duplicates, actions that are not open, and users who are inactive or
  * locked by another transaction. Unless the caller already holds the user's lock,
  * a race for the participant row can raise UNIQUE_VIOLATION.
@@ -75,7 +75,7 @@ export function insertCompletionRows(database, completions, now) {
       -- FOR SHARE rereads a row that changed while this statement waited.
       SELECT id FROM actions
       WHERE id = ANY(ARRAY(SELECT action_id FROM locked_actions))
-        AND state = 'published' AND (deadline IS NULL OR deadline > ${now})
+        AND is_action_open(state, deadline, ${now})
       FOR SHARE
     ), inserted AS (
       INSERT INTO completions (
@@ -117,7 +117,7 @@ export function insertCompletionRows(database, completions, now) {
         completion_count = action_counters.completion_count + excluded.completion_count,
         signer_count = action_counters.signer_count + excluded.signer_count
     )
-    SELECT * FROM inserted`);
+    SELECT ${COMPLETION_COLUMNS} FROM inserted`);
 }
 
 /** Call after the commit, with the rows that an insert or update returned. */
@@ -127,7 +127,6 @@ export function announceCompletionRows({ announcer }, rows) {
       completionId: row.id,
       userId: row.userId,
       actionId: row.actionId,
-      participantId: row.participantId,
       previousVisibility: row.previousVisibility ?? undefined,
       relationships: row.relationships,
     });
@@ -135,7 +134,6 @@ export function announceCompletionRows({ announcer }, rows) {
 }
 
 export function convertToCompletion(row) {
-  const { participantId, previousVisibility, relationships, ...completion } =
-    row;
+  const { previousVisibility, relationships, ...completion } = row;
   return completion;
 }

@@ -59,7 +59,7 @@ export async function updateCompletions(
       friends_shown_at = coalesce(friends_shown_at, ${friendsShownAt}),
       public_shown_at = coalesce(public_shown_at, ${publicShownAt})
     FROM previous WHERE id = previous_id
-    RETURNING ${COMPLETION_COLUMNS}, participant_id,
+    RETURNING ${COMPLETION_COLUMNS},
       CASE WHEN friends_shown_at IS NOT NULL THEN nullif(previous_visibility, visibility) END
         AS previous_visibility`);
   for (const row of rows) {

@@ -10,11 +10,6 @@ const MAX_RANKING_LENGTH = 20;
 const RANKING_LIFETIME_FACTOR = 20;
 const MAX_RANKING_LIFETIME_MS = MINUTE_MS;
 
-function matchOpenAction(now) {
-  return sql`
-    actions.state = 'published' AND (actions.deadline IS NULL OR actions.deadline > ${now})`;
-}
-
 /** Returns `{ actionId, hourAgoCount }` by the last hour's rise, then by total. */
 function rankActions(database, now) {
   return database.query(sql`
@@ -27,7 +22,7 @@ function rankActions(database, now) {
     FROM actions
     JOIN action_counters ON action_counters.action_id = actions.id
     LEFT JOIN rises ON rises.action_id = actions.id
-    WHERE ${matchOpenAction(now)}
+    WHERE is_action_open(actions.state, actions.deadline, ${now})
     GROUP BY actions.id, rise
     ORDER BY rise DESC NULLS LAST, sum(completion_count) DESC, actions.id
     LIMIT ${MAX_RANKING_LENGTH}`);
@@ -44,7 +39,7 @@ function findRankedActions(database, ranking, now) {
     ) WITH ORDINALITY AS ranking (id, hour_ago_count, position)
     JOIN actions ON actions.id = ranking.id
     JOIN action_counters ON action_counters.action_id = actions.id
-    WHERE ${matchOpenAction(now)}
+    WHERE is_action_open(actions.state, actions.deadline, ${now})
     GROUP BY actions.id, hour_ago_count, position
     ORDER BY position LIMIT ${MAX_ACTION_COUNT}`);
 }

@@ -1,3 +1,8 @@
+-- The SQL form of getActionState. The planner inlines it, so indexes on state apply.
+CREATE FUNCTION is_action_open(state text, deadline timestamptz, at_time timestamptz)
+RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
+AS $$ SELECT state = 'published' AND (deadline IS NULL OR deadline > at_time) $$;
+
 CREATE TABLE actions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   publisher_id uuid NOT NULL REFERENCES publishers,

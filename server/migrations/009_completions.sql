@@ -50,3 +50,15 @@ CREATE UNIQUE INDEX completions_once ON completions (
   -- clause, so that the index still finds all of a user's rows for an action.
   (CASE outcome WHEN 'failed' THEN id ELSE '00000000-0000-0000-0000-000000000000' END)
 );
+
+-- A cache of each action's latest per-official figures.
+CREATE TABLE official_result_snapshots (
+  action_id uuid PRIMARY KEY REFERENCES actions,
+  counted_until timestamptz NOT NULL,
+  officials json NOT NULL
+);
+
+-- For a user's history and an editor's results.
+CREATE INDEX completions_in_history_order ON completions (user_id, occurred_at, id);
+CREATE INDEX completions_by_action_outcome ON completions (action_id, method, outcome);
+CREATE INDEX participants_by_action_time ON participants (action_id, created_at);

@@ -30,15 +30,3 @@ CREATE TABLE outbound_messages (
 CREATE INDEX outbound_messages_by_user ON outbound_messages (user_id, created_at);
 CREATE INDEX outbound_messages_by_request ON outbound_messages (request_id);
 CREATE INDEX outbound_messages_by_completion ON outbound_messages (completion_id, created_at);
-
--- A cache of each action's latest per-official figures.
-CREATE TABLE official_result_snapshots (
-  action_id uuid PRIMARY KEY REFERENCES actions,
-  counted_until timestamptz NOT NULL,
-  officials json NOT NULL
-);
-
--- For a user's history and an editor's results.
-CREATE INDEX completions_in_history_order ON completions (user_id, occurred_at, id);
-CREATE INDEX completions_by_action_outcome ON completions (action_id, method, outcome);
-CREATE INDEX participants_by_action_time ON participants (action_id, created_at);

@@ -11,7 +11,7 @@ export const ANNOUNCEMENTS = {
   /** `{ userId }` and who could see that deleted user's rows: see feeds/authors.js. */
   authorErased: 'authorErased',
   /**
-   * `{ userId, actionId, participantId, completionId }`: a completion was added
+   * `{ userId, actionId, completionId }`: a completion was added
    * or changed. A change of visibility also has `previousVisibility` and the
    * author's `relationships` at that moment (see findRelationships).
    */
@@ -55,7 +55,7 @@ export function createAnnouncer({ io, logger }) {
     );
   }
 
-  function flush() {
+  function flushAnnouncements() {
     clearTimeout(flushTimer);
     flushTimer = null;
     const announcements = pendingAnnouncements;
@@ -72,12 +72,12 @@ export function createAnnouncer({ io, logger }) {
     /** Call after the commit. A burst travels as one NOTIFY. */
     announce(name, payload) {
       pendingAnnouncements.push({ name, payload });
-      flushTimer ??= setTimeout(flush, FLUSH_DELAY_MS);
+      flushTimer ??= setTimeout(flushAnnouncements, FLUSH_DELAY_MS);
     },
     /** `subscriber` receives an array of payloads. */
     subscribe(name, subscriber) {
       subscriptions.push({ name, subscriber });
     },
-    flush,
+    flushAnnouncements,
   };
 }

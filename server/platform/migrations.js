@@ -5,7 +5,7 @@ import { runner as migrateSchema } from 'node-pg-migrate';
 
 import { withClient } from './database.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
 );
 

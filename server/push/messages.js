@@ -11,7 +11,7 @@ export const ACTION_JOIN = sql`LEFT JOIN actions ON actions.id = push_messages.a
 export function buildUnexpiredCondition(now) {
   return sql`(
     push_messages.action_id IS NULL
-    OR (actions.state = 'published' AND (actions.deadline IS NULL OR actions.deadline > ${now}))
+    OR is_action_open(actions.state, actions.deadline, ${now})
   )`;
 }
 

@@ -35,7 +35,7 @@ export async function replaceProvisionalTargets(
       GROUP BY official_id
       ORDER BY min(position))
     WHERE target_official_ids && ${Object.keys(replacements)}::uuid[]
-      AND (state = 'draft' OR state = 'published' AND (deadline IS NULL OR deadline > ${now}))
+      AND (state = 'draft' OR is_action_open(state, deadline, ${now}))
     RETURNING id`);
   return actions.length;
 }

@@ -23,7 +23,7 @@ export function getDefaultDistrict(state) {
   return state && listDistricts(state).length === 1 ? AT_LARGE_DISTRICT : null;
 }
 
-/** Returns "NY-12 · Democrat". */
+/** Returns "NY-12 · Independent". */
 export function describeOfficial(official) {
   return `${formatConstituency(official)} · ${official.party}`;
 }

@@ -37,7 +37,7 @@ test.each([1, 500])(
     expectedPayloads.forEach(payload =>
       sender.context.announcer.announce(ANNOUNCEMENTS.userChanged, payload),
     );
-    sender.context.announcer.flush();
+    sender.context.announcer.flushAnnouncements();
     await waitUntil(() => proxy.countRefusals() >= 10);
     proxy.endOutage();
     await waitUntil(() => payloads.length > 0);

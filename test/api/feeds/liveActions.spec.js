@@ -41,7 +41,7 @@ test('a watcher gets absolute totals that include a private signature', async ()
 
 test('a new watcher gets the totals that it missed', async () => {
   await scenario.contactOfficial(0);
-  server.context.announcer.flush();
+  server.context.announcer.flushAnnouncements();
 
   const socket = await watchAction();
 
