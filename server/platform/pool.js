@@ -36,9 +36,16 @@ function buildTimeoutOptions(timeoutMs) {
 
 /**
  * `name` identifies the connections in pg_stat_activity. Without `timeoutMs`,
- * a statement may run for any length of time.
+ * a statement may run for any length of time. Each of `plannerSettings` is "name=value".
  */
-export function createPool({ databaseUrl, logger, name, size, timeoutMs }) {
+export function createPool({
+  databaseUrl,
+  logger,
+  name,
+  size,
+  timeoutMs,
+  plannerSettings = [],
+}) {
   const pool = new pg.Pool({
     Client: TimeoutAwareClient,
     connectionString: databaseUrl,
@@ -48,7 +55,9 @@ export function createPool({ databaseUrl, logger, name, size, timeoutMs }) {
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation costs more than any of our statements take to run.
-    options: '-c jit=off',
+    options: ['jit=off', ...plannerSettings]
+      .map(setting => `-c ${setting}`)
+      .join(' '),
     ...(timeoutMs && buildTimeoutOptions(timeoutMs)),
   });
   // Without both listeners a dropped connection is an uncaught exception.
