@@ -1,12 +1,12 @@
 import DataLoader from 'dataloader';
 
 import { lockActiveUser } from '../accounts/users.js';
+import { isDataError } from '../platform/databaseErrors.js';
 import { ApiError } from '../platform/errors.js';
 import {
   announceCompletionRows,
   convertToCompletion,
   insertCompletionRows,
-  UNIQUE_VIOLATION,
 } from './completionRows.js';
 import { insertCompletion } from './completionWrites.js';
 import { applyRedial, findPreviousResult } from './repeats.js';
@@ -27,11 +27,12 @@ function buildEligibleCompletions(submissions, rows, now) {
   });
 }
 
-async function insertUnlessRaced(database, completions, now) {
+// One rejected row fails the whole statement, so each row is then tried alone.
+async function insertUnlessRejected(database, completions, now) {
   try {
     return await insertCompletionRows(database, completions, now);
   } catch (error) {
-    if (error.code === UNIQUE_VIOLATION) {
+    if (isDataError(error)) {
       return [];
     }
     throw error;
@@ -44,7 +45,7 @@ async function recordBatch(context, submissions) {
   const rows = await loadSubmissionRows(database, submissions);
   const now = clock.now();
   const completions = buildEligibleCompletions(submissions, rows, now);
-  const insertedRows = await insertUnlessRaced(database, completions, now);
+  const insertedRows = await insertUnlessRejected(database, completions, now);
   announceCompletionRows(context, insertedRows);
 
   const rowsByUserId = new Map(insertedRows.map(row => [row.userId, row]));
