@@ -6,7 +6,7 @@ import { startDatabaseProxy } from './databaseProxy.js';
 import { startFaultySmtpServer } from './faultySmtpServer.js';
 
 const NODE_NAMES = ['first', 'second'];
-// With 18 for each node, two clusters fit in PostgreSQL's default 100 connections.
+// With 20 for each node, two clusters fit in PostgreSQL's default 100 connections.
 const TEST_POOL_SIZE = 2;
 
 /** A node is a production server process with its own database proxy and SMTP server. */

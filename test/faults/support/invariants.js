@@ -6,6 +6,7 @@ import {
   readCounters,
   recountCompletions,
 } from '../../support/fixtures/completions.js';
+import { LETTER_BODY } from '../../support/fixtures/letters.js';
 
 async function queryIds(database, statement) {
   return new Set((await database.query(statement)).map(row => row.id));
@@ -105,4 +106,15 @@ export async function expectLettersSent(
   expect(
     await database.query(sql`SELECT DISTINCT status FROM outbound_messages`),
   ).toEqual([{ status: 'sent' }]);
+}
+
+/** No process printed a token, an address, a letter, or the id of a user or action. */
+export function expectLogsWithoutPersonalData({ nodes, records }) {
+  const output = nodes.map(node => node.process.readOutput()).join('');
+  const personalValues = [
+    LETTER_BODY,
+    ...records.users.flatMap(({ id, token, email }) => [id, token, email]),
+    ...records.actions.map(action => action.id),
+  ];
+  expect(personalValues.filter(value => output.includes(value))).toEqual([]);
 }

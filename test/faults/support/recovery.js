@@ -12,6 +12,7 @@ import {
   expectCompleteFanOuts,
   expectExactCounters,
   expectLettersSent,
+  expectLogsWithoutPersonalData,
 } from './invariants.js';
 import { createPublisherWithFollowers } from './records.js';
 import { waitForClients } from './scenario.js';
@@ -97,6 +98,7 @@ export async function expectRecovery(
   await expectCapsRespected(scenario);
   await expectCompleteFanOuts(scenario);
   await expectLettersSent(scenario, duplicateLetterIds);
+  expectLogsWithoutPersonalData(scenario);
 
   await waitForStoredPushes(scenario);
   await waitUntil(() => probeLiveDelivery(scenario), RECOVERY_OPTIONS);
