@@ -1,9 +1,20 @@
-/**
- * Closes a screen after its request. If the user has left it in the meantime,
- * `goBack` would close whichever screen is now on top.
- */
+// Navigation after a request. The user can leave the screen before the response
+// arrives, and must then stay on the screen that they went to.
+
 export function closeScreenIfFocused(navigation) {
   if (navigation.isFocused()) {
     navigation.goBack();
+  }
+}
+
+export function navigateIfFocused(navigation, screenName, params) {
+  if (navigation.isFocused()) {
+    navigation.navigate(screenName, params);
+  }
+}
+
+export function popToIfFocused(navigation, screenName, params) {
+  if (navigation.isFocused()) {
+    navigation.popTo(screenName, params);
   }
 }

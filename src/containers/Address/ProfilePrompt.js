@@ -63,10 +63,7 @@ const AddressPrompt = ({ onSaved }) => {
     },
   });
   return (
-    <PromptScreen
-      title="Add your name and ZIP"
-
-      form={form}>
+    <PromptScreen title="Add your name and ZIP" form={form}>
       <AddressFields
         form={form}
         introduction="Offices listen to their own constituents. We ask just once, then you'll pick up where you left off."

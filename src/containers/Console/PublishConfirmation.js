@@ -11,6 +11,7 @@ import { usePublishAction } from '../../store/editorActions';
 import { useIsOffline } from '../../store/reachability';
 import { useToast } from '../../store/toast';
 import { formatDateTime } from '../../utils/dates';
+import { popToIfFocused } from '../../utils/navigation';
 import { listContactMethods } from '../../utils/targets';
 import { describeMethods, describeTargets } from './actionDescriptions';
 import PushAudience from './PushAudience';
@@ -58,7 +59,7 @@ const PublishConfirmation = ({ navigation, route }) => {
     publishMutation.mutate(actionId, {
       onSuccess() {
         showToast({ message: 'Your action is live' });
-        navigation.popTo('PublisherConsole');
+        popToIfFocused(navigation, 'PublisherConsole');
       },
     });
 

@@ -14,6 +14,7 @@ import { useSaveEvent } from '../../store/eventMutations';
 import { useUser } from '../../store/session';
 import { useToast } from '../../store/toast';
 import { pickChangedFields } from '../../utils/changes';
+import { popToIfFocused } from '../../utils/navigation';
 import { getDefaultTimeZone } from '../../utils/timeZones';
 import LocationFields from './LocationFields';
 import ScheduleFields from './ScheduleFields';
@@ -64,7 +65,7 @@ const EventForm = ({ event, publisherId }) => {
         event ? pickEventChanges(content, initialEvent) : content,
       );
       showToast({ message: event ? 'Changes saved' : 'Draft saved' });
-      navigation.popTo('Event', { eventId: id });
+      popToIfFocused(navigation, 'Event', { eventId: id });
     },
   });
   useDiscardGuard(form);

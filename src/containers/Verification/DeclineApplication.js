@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useToast } from '../../store/toast';
 import { useDeclineApplication } from '../../store/verification';
+import { popToIfFocused } from '../../utils/navigation';
 
 const DeclineApplication = ({ navigation, route }) => {
   const { publisherId, publisherName } = route.params;
@@ -21,7 +22,7 @@ const DeclineApplication = ({ navigation, route }) => {
     async onSubmit({ reason }) {
       await declineMutation.mutateAsync(reason);
       showToast({ message: 'Application declined' });
-      navigation.popTo('AdminVerification');
+      popToIfFocused(navigation, 'AdminVerification');
     },
   });
   useDiscardGuard(form);

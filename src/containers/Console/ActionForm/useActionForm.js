@@ -6,7 +6,10 @@ import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useCheckAction, useSaveAction } from '../../../store/editorActions';
 import { useToast } from '../../../store/toast';
 import { pickChangedFields } from '../../../utils/changes';
-import { closeScreenIfFocused } from '../../../utils/navigation';
+import {
+  closeScreenIfFocused,
+  navigateIfFocused,
+} from '../../../utils/navigation';
 import { actionFormSchema, convertToFormValues } from '../formSchemas';
 
 /** `action` has no `id` until its first save. */
@@ -44,7 +47,7 @@ export function useActionForm(action) {
     const actionId = await saveContent(content);
     form.resetDefaultValues(submittedValues);
     await checkMutation.mutateAsync(actionId);
-    navigation.navigate('PublishConfirmation', { actionId });
+    navigateIfFocused(navigation, 'PublishConfirmation', { actionId });
   }
 
   return { ...form, submitForReview: () => form.submitFormTo(saveAndReview) };
