@@ -8,6 +8,15 @@ import { useUpcomingEvents } from '../../store/events';
 import { useUser } from '../../store/session';
 import EventFilters from './EventFilters';
 
+function getEmptyMessage({ state, fromDate }) {
+  if (!state) {
+    return fromDate ? 'Try an earlier date.' : 'Check back soon.';
+  }
+  return fromDate
+    ? 'Try an earlier date or another state.'
+    : 'Try another state, or check back soon.';
+}
+
 const Events = () => {
   const user = useUser();
   const [selectedState, setSelectedState] = useState(null);
@@ -31,11 +40,7 @@ const Events = () => {
           <EmptyState
             icon="calendar-blank-outline"
             title="No upcoming events"
-            message={
-              fromDate
-                ? 'Try an earlier date or another state.'
-                : 'Try another state, or check back soon.'
-            }
+            message={getEmptyMessage({ state, fromDate })}
           />
         }
       />
