@@ -7,12 +7,14 @@ import { useResolveReport } from '../../store/reports';
 const SANCTIONS = {
   action: {
     operation: 'remove',
+    title: 'Remove this action?',
     label: 'Remove',
     successMessage: 'Removed from Townbell',
     effect: 'It will leave every feed, and nobody can act on it.',
   },
   event: {
     operation: 'remove',
+    title: 'Remove this event?',
     label: 'Remove',
     successMessage: 'Removed from Townbell',
     effect:
@@ -20,6 +22,7 @@ const SANCTIONS = {
   },
   user: {
     operation: 'suspend',
+    title: 'Suspend this person?',
     label: 'Suspend',
     successMessage: 'Account suspended',
     effect:
@@ -28,7 +31,7 @@ const SANCTIONS = {
 };
 
 const ResolutionButtons = ({ report }) => {
-  const { operation, label, effect, successMessage } =
+  const { operation, title, label, effect, successMessage } =
     SANCTIONS[report.targetType];
   const mutation = useResolveReport(report.id);
   const confirmAndMutate = useConfirmedMutation(mutation);
@@ -48,8 +51,8 @@ const ResolutionButtons = ({ report }) => {
   const confirmSanction = () =>
     confirmAndMutate({
       question: {
-        title: `${label} “${report.target.name}”?`,
-        message: `${effect} This can't be undone.`,
+        title,
+        message: `“${report.target.name}”\n\n${effect} This can't be undone.`,
         confirmLabel: label,
         isDestructive: true,
       },
