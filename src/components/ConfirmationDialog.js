@@ -24,19 +24,22 @@ const ConfirmationDialog = () => {
     confirmation.resolve(isConfirmed);
   };
 
+  const footer = (
+    <ButtonRow>
+      <Button variant="tonal" onPress={() => submitAnswer(false)}>
+        {cancelLabel}
+      </Button>
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => submitAnswer(true)}>
+        {confirmLabel}
+      </Button>
+    </ButtonRow>
+  );
+
   return (
-    <Dialog title={title} onClose={() => submitAnswer(false)}>
+    <Dialog title={title} footer={footer} onClose={() => submitAnswer(false)}>
       <SecondaryText variant="bodyLarge">{message}</SecondaryText>
-      <ButtonRow>
-        <Button variant="tonal" onPress={() => submitAnswer(false)}>
-          {cancelLabel}
-        </Button>
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={() => submitAnswer(true)}>
-          {confirmLabel}
-        </Button>
-      </ButtonRow>
     </Dialog>
   );
 };

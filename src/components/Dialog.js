@@ -1,23 +1,27 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import Headline from './Headline';
 import Overlay from './Overlay';
 
-const Dialog = ({ title, onClose, children }) => {
+/** The title and `children` scroll; `footer` stays on screen. */
+const Dialog = ({ title, footer, onClose, children }) => {
   const { colors } = useTheme();
   return (
     <Overlay
       label={title}
       onClose={onClose}
       style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
-        contentContainerStyle={styles.content}>
-        <Headline>{title}</Headline>
-        {children}
-      </ScrollView>
+      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}>
+          <Headline>{title}</Headline>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
     </Overlay>
   );
 };
@@ -29,8 +33,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 64,
   },
-  dialog: { flexGrow: 0, borderRadius: 28 },
-  content: { gap: 16, padding: 24 },
+  dialog: { flexShrink: 1, gap: 16, paddingVertical: 24, borderRadius: 28 },
+  scrollView: { flexGrow: 0 },
+  content: { gap: 16, paddingHorizontal: 24 },
+  footer: { paddingHorizontal: 24 },
 });
 
 export default Dialog;

@@ -56,7 +56,12 @@ const VisibilityPicker = ({
 };
 
 const styles = StyleSheet.create({
-  button: { minHeight: 44, justifyContent: 'center', borderRadius: 12 },
+  button: {
+    minHeight: 44,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: 12,
+  },
   // The touch area supplies the spacing around it.
   footerButton: { marginVertical: -8 },
   content: {

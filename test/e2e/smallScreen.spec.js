@@ -1,7 +1,12 @@
+import { HISTORY_LINK } from '@townbell/common/links.js';
+
+import { createCompletion } from '../support/fixtures/completions.js';
 import { answerOnReturn, expect, test } from './support/actionScreen.js';
 import {
   findButton,
   findText,
+  openLink,
+  openTab,
   pressButton,
   returnToApp,
 } from './support/phone.js';
@@ -21,6 +26,41 @@ test("a toast's action stays on screen with 200% text", async ({
   await scaleText(page, 2);
 
   await expect(shareButton).toBeInViewport({ ratio: 1 });
+});
+
+test("a long dialog's buttons stay on screen with 200% text", async ({
+  openAction,
+}) => {
+  const { page } = await openAction();
+  await pressButton(page, 'Call Sen. Dana Okafor');
+  await page.context().setOffline(true);
+  await answerOnReturn(page, 'Yes');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Me');
+  await pressButton(page, 'Sign out');
+  const confirmButton = findButton(page.getByRole('dialog'), 'Sign out');
+  await confirmButton.waitFor();
+
+  await scaleText(page, 2);
+
+  await expect(confirmButton).toBeInViewport({ ratio: 1 });
+});
+
+test("a history entry's visibility button fits its card with 200% text", async ({
+  server,
+  openAction,
+}) => {
+  const { page, user, action } = await openAction({
+    viewport: { width: 320, height: 1200 },
+  });
+  await createCompletion(server, user, action, { visibility: 'public' });
+  await openLink(page, HISTORY_LINK);
+  const visibilityButton = findButton(page, 'Visible to Everyone');
+  await visibilityButton.waitFor();
+
+  await scaleText(page, 2);
+
+  await expect(visibilityButton).toBeInViewport({ ratio: 1 });
 });
 
 test("tapping a switch's title toggles it", async ({ openAction }) => {
