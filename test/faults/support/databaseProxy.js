@@ -41,6 +41,8 @@ export async function startDatabaseProxy(databaseUrl) {
     links.push(link);
     forwardData(link, client, upstream);
     forwardData(link, upstream, client);
+    // An abandoned half-open connection would still count toward max_connections.
+    client.on('close', () => upstream.end());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
