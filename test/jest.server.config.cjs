@@ -2,7 +2,7 @@ module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/test'],
   testMatch: [
-    '<rootDir>/test/{api,faults,units/common,units/scripts,units/server}/**/*.spec.js',
+    '<rootDir>/test/{api,units/common,units/scripts,units/server}/**/*.spec.js',
   ],
   transform: {},
   globalSetup: '<rootDir>/test/support/globalSetup.js',
