@@ -117,3 +117,21 @@ test('leaving a draft while it is checked does not open its confirmation', async
   await openTab(page, 'Events');
   await expect(findText(page, 'No events yet')).toBeVisible();
 });
+
+test('a screen opened while an event is duplicated stays open', async ({
+  server,
+  openPhone,
+}) => {
+  const publisher = await createPublisher(server);
+  const event = await createEvent(server, publisher);
+  const page = await openPhone(publisher.editor, {
+    link: buildEventLink(event.id),
+  });
+  await pressButton(page, /options/);
+  await openHistoryDuringRequest(page, '**/duplicate');
+
+  await pressButton(page, /^Duplicate/);
+
+  await expect(findText(page, 'Copied to a new draft')).toBeVisible();
+  await expect(findHistoryHeading(page)).toBeVisible();
+});

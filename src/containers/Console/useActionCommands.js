@@ -6,6 +6,7 @@ import {
   useDeleteDraft,
   useDuplicateAction,
 } from '../../store/editorActions';
+import { navigateIfFocused } from '../../utils/navigation';
 
 const COMMAND_NAMES_BY_STATE = {
   draft: ['edit', 'duplicate', 'delete'],
@@ -37,7 +38,10 @@ export function useActionCommands({ id: actionId, publisherId }, state) {
   const confirmAndDelete = useConfirmedMutation(useDeleteDraft());
 
   const openEditor = id =>
-    navigation.navigate('ActionEditor', { publisherId, actionId: id });
+    navigateIfFocused(navigation, 'ActionEditor', {
+      publisherId,
+      actionId: id,
+    });
   const duplicateAction = () =>
     createDuplicate({
       variables: actionId,

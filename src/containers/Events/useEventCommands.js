@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useConfirmedMutation } from '../../store/confirmedMutation';
 import { useRunEventOperation } from '../../store/eventMutations';
-import { closeScreenIfFocused } from '../../utils/navigation';
+import {
+  closeScreenIfFocused,
+  navigateIfFocused,
+} from '../../utils/navigation';
 
 const PUBLISH_QUESTION = {
   title: 'Publish this event?',
@@ -31,7 +34,8 @@ export function useEventCommands(eventId) {
   const mutation = useRunEventOperation(eventId);
   const confirmAndMutate = useConfirmedMutation(mutation);
 
-  const openForm = id => navigation.navigate('EventEditor', { eventId: id });
+  const openForm = id =>
+    navigateIfFocused(navigation, 'EventEditor', { eventId: id });
 
   return {
     isPending: mutation.isPending,
