@@ -51,8 +51,11 @@ function selectPreviousStates(changes) {
  * a completion, joined to what remains of that row (null columns if nothing does).
  * `snapshots` holds the `relationships` of each change to the row.
  */
-export function findNarrowedRows(database, feed, changes) {
+export async function findNarrowedRows(database, feed, changes) {
   const narrowings = changes.filter(change => change.completionId);
+  if (narrowings.length === 0) {
+    return [];
+  }
   return database.query(sql`
     WITH changed AS (
       SELECT participant_id, user_id, action_id, json_agg(previous.relationships) AS snapshots
@@ -69,8 +72,11 @@ export function findNarrowedRows(database, feed, changes) {
 }
 
 /** Returns `{ activityId, audience, snapshots }` for cancelled RSVPs that friends saw. */
-export function findCancelledRsvps(database, changes) {
+export async function findCancelledRsvps(database, changes) {
   const cancellations = changes.filter(change => change.rsvpId);
+  if (cancellations.length === 0) {
+    return [];
+  }
   return database.query(sql`
     SELECT rsvps.id AS activity_id, json_build_array(previous.relationships) AS snapshots,
       ${selectAudience('friends', raw('rsvps.user_id'))} AS audience
