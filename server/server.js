@@ -11,6 +11,7 @@ import { startInterval } from './platform/intervals.js';
 import { createMailTransport } from './platform/mail.js';
 import { deleteExpiredRateLimits } from './platform/rateLimits.js';
 import { attachSocketServer, createSocketServer } from './platform/sockets.js';
+import { createUserEmitter } from './platform/userEmitter.js';
 import { startWorkers } from './platform/workers.js';
 
 const CLEANUP_INTERVAL_MS = HOUR_MS / 4;
@@ -52,7 +53,7 @@ export async function startServer({
     logger,
     timeoutMs: STATEMENT_TIMEOUT_MS,
   });
-  const { io, closeAdapter } = await createSocketServer({
+  const { io, flushAdapter, closeAdapter } = await createSocketServer({
     settings,
     database,
     logger,
@@ -67,6 +68,7 @@ export async function startServer({
     database,
     io,
     announcer,
+    emitToUsers: createUserEmitter({ io, flushAdapter }),
     codeMailer,
     messageSender,
     isStopping: false,

@@ -1,4 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  setImmediate as waitForImmediate,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { MINUTE_MS, SECOND_MS } from '@townbell/common/constants.js';
@@ -51,13 +54,23 @@ export function createSocketAdapter({
     return query.finally(() => pendingQueries.delete(query));
   }
 
+  async function settlePendingQueries() {
+    await Promise.allSettled(pendingQueries);
+    // Lets the adapter follow a stored attachment with its NOTIFY.
+    await waitForImmediate();
+  }
+
+  /** Resolves once the events emitted so far have left. A large one takes two statements. */
+  async function flush() {
+    await settlePendingQueries();
+    await settlePendingQueries();
+  }
+
   // pool.end() would abandon the statements that wait for a connection.
   async function close() {
     isClosing = true;
     while (pendingQueries.size > 0) {
-      await Promise.allSettled(pendingQueries);
-      // Lets the adapter follow a stored attachment with its NOTIFY.
-      await sleep(0);
+      await settlePendingQueries();
     }
     await pool.end();
   }
@@ -76,5 +89,5 @@ export function createSocketAdapter({
       },
     },
   );
-  return { adapter, close };
+  return { adapter, flush, close };
 }

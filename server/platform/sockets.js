@@ -19,7 +19,7 @@ export function getUserRoom(userId) {
 /** Resolves once this process receives the events of the others. */
 export async function createSocketServer({ settings, database, logger }) {
   const adapterEvents = new EventEmitter();
-  const { adapter, close: closeAdapter } = createSocketAdapter({
+  const { adapter, flush, close } = createSocketAdapter({
     databaseUrl: settings.databaseUrl,
     logger,
     getAdapterId: () => io.sockets.adapter.uid,
@@ -42,7 +42,7 @@ export async function createSocketServer({ settings, database, logger }) {
     logger.warn('Event listener reconnected');
     resyncLocalSockets(io);
   });
-  return { io, closeAdapter };
+  return { io, flushAdapter: flush, closeAdapter: close };
 }
 
 export function attachSocketServer(io, httpServer) {

@@ -47,11 +47,13 @@ async function sendBatch(context, message, userIds, retryCount) {
 async function listNextRecipientIds(database, message) {
   // A LIMIT that the planner cannot read makes it walk the primary key. Otherwise
   // it expects few rows for a new message and sorts them all for every batch.
-  const rows = await database.query(sql`
-    SELECT user_id FROM notifications
-    WHERE message_id = ${message.id} AND user_id > ${message.lastSentUserId}
-    ORDER BY user_id LIMIT (SELECT ${BATCH_SIZE}::integer)`);
-  return rows.map(row => row.userId);
+  const { userIds } = await database.queryOne(sql`
+    SELECT to_json(ARRAY(
+      SELECT user_id FROM notifications
+      WHERE message_id = ${message.id} AND user_id > ${message.lastSentUserId}
+      ORDER BY user_id LIMIT (SELECT ${BATCH_SIZE}::integer)
+    )) AS user_ids`);
+  return userIds;
 }
 
 /** Sends the next batch and returns whether more recipients may remain. */

@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
-import { getUserRoom } from '../platform/sockets.js';
 import { bindDevice } from './devices.js';
 
 function isSamePush(left, right) {
@@ -20,12 +19,12 @@ export function createSocketPushGateway(context) {
 
   // Each emit crosses PostgreSQL, so consecutive sends of one push share an emit.
   function createBatch(push) {
-    const rooms = [];
+    const userIds = [];
     const emission = waitForImmediate().then(() => {
       openBatch = null;
-      context.io.to(rooms).emit(SERVER_EVENTS.pushNew, push);
+      return context.emitToUsers(userIds, SERVER_EVENTS.pushNew, push);
     });
-    return { push, rooms, emission };
+    return { push, userIds, emission };
   }
 
   return {
@@ -37,7 +36,7 @@ export function createSocketPushGateway(context) {
       if (!openBatch || !isSamePush(openBatch.push, push)) {
         openBatch = createBatch(push);
       }
-      openBatch.rooms.push(getUserRoom(userId));
+      openBatch.userIds.push(userId);
       return openBatch.emission;
     },
   };

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { ANNOUNCEMENTS } from '../../server/platform/announcements.js';
+import { createUser } from '../support/fixtures/users.js';
+import { connectSocket } from '../support/socketClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
@@ -45,3 +47,19 @@ test.each([1, 500])(
     expect(payloads).toEqual(expectedPayloads);
   },
 );
+
+test('a large push has left for the other processes once its sends resolve', async () => {
+  const user = await createUser(receiver);
+  const socket = await connectSocket(receiver, user);
+  const offlineUserIds = Array.from({ length: 500 }, () => randomUUID());
+
+  await Promise.all(
+    [user.id, ...offlineUserIds].map(userId =>
+      sender.context.pushGateway.send(userId, 'Notice', 'Body', {}),
+    ),
+  );
+  proxy.startOutage();
+  const push = await socket.waitForPayload('push:new').finally(proxy.endOutage);
+
+  expect(push).toEqual({ title: 'Notice', body: 'Body', data: {} });
+});
