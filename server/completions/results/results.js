@@ -13,8 +13,8 @@ function getTotals(database, actionId) {
       coalesce(sum(completion_count), 0) AS completion_count,
       coalesce(sum(signer_count), 0) AS signer_count,
       (SELECT coalesce(json_agg(totals ORDER BY method, outcome), '[]') FROM (
-        SELECT method, outcome, count(*) FROM completions
-        WHERE action_id = ${actionId} GROUP BY method, outcome
+        SELECT method, outcome, sum(completion_count) AS count FROM outcome_counters
+        WHERE action_id = ${actionId} GROUP BY method, outcome HAVING sum(completion_count) > 0
       ) totals) AS counts
     FROM action_counters WHERE action_id = ${actionId}`);
 }

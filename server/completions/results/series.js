@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@townbell/common/constants.js';
 import { sql } from '../../platform/database.js';
 
 const MAX_BUCKET_COUNT = 60;
+// Each is a multiple of get_minute_offset's resolution at the spans that use it.
 const BUCKET_SIZES_MS = [
   MINUTE_MS,
   5 * MINUTE_MS,
@@ -29,18 +30,18 @@ async function getEndTime(database, action, now) {
   return lastJoinedAt ?? action.publishedAt;
 }
 
-/** Returns one `{ count }` for each interval before, between and after `boundaries`. */
-function countParticipants(database, actionId, boundaries) {
+/** Returns one `{ count }` per bucket. The last one has no end. */
+function countParticipants(database, actionId, { bucketMs, bucketCount }) {
+  const lastIndex = bucketCount - 1;
   return database.query(sql`
-    SELECT (
-      SELECT count(*) FROM participants
-      WHERE action_id = ${actionId} AND created_at >= start_time AND created_at < end_time
-    ) AS count
-    FROM unnest(
-      ${['-infinity', ...boundaries]}::timestamptz[],
-      ${[...boundaries, 'infinity']}::timestamptz[]
-    ) AS buckets (start_time, end_time)
-    ORDER BY start_time`);
+    SELECT coalesce(participant_count, 0) AS count
+    FROM generate_series(0, ${lastIndex}::integer) AS bucket_index
+    LEFT JOIN (
+      SELECT least(minute_offset / ${bucketMs / MINUTE_MS}, ${lastIndex}) AS bucket_index,
+        sum(participant_count) AS participant_count
+      FROM minute_counters WHERE action_id = ${actionId} GROUP BY bucket_index
+    ) AS totals USING (bucket_index)
+    ORDER BY bucket_index`);
 }
 
 /**
@@ -58,11 +59,10 @@ export async function getSeries(database, action, now) {
     { length: Math.max(1, Math.ceil(spanMs / bucketMs)) },
     (_, index) => new Date(startMs + Math.min((index + 1) * bucketMs, spanMs)),
   );
-  const buckets = await countParticipants(
-    database,
-    action.id,
-    bucketEnds.slice(0, -1),
-  );
+  const buckets = await countParticipants(database, action.id, {
+    bucketMs,
+    bucketCount: bucketEnds.length,
+  });
 
   const series = [{ at: action.publishedAt, completionCount: 0 }];
   bucketEnds.forEach((at, index) => {

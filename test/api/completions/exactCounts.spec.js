@@ -72,6 +72,17 @@ function describeRows(completions) {
   return [...ranksByKey].map(([key, rank]) => `${key} ${rank}`).sort();
 }
 
+async function expectExactOutcomeTotals(action) {
+  const expectedCounts = await server.database.query(sql`
+    SELECT method, outcome, count(*) FROM completions WHERE action_id = ${action.id}
+    GROUP BY method, outcome ORDER BY method, outcome`);
+  const { body: results } = await scenario.publisher.editor.get(
+    `/v1/actions/${action.id}/results`,
+  );
+
+  expect(results.counts).toEqual(expectedCounts);
+}
+
 async function expectExactState(action, sentCompletions) {
   const { database } = server;
   const signatures = sentCompletions.filter(sent => sent.method === 'petition');
@@ -120,6 +131,7 @@ async function runRounds(serverUrls, intents, rounds) {
       action,
       sentCompletions.filter(sent => sent.actionId === action.id),
     );
+    await expectExactOutcomeTotals(action);
   }
 }
 
