@@ -16,10 +16,11 @@ const MAX_NOTIFY_BYTES = 7900;
 const RETRY_DELAY_MS = 250;
 // Longer than the heartbeat timeout, after which other processes resync anyway.
 const RETRY_TIMEOUT_MS = MINUTE_MS;
+const FLUSH_TIMEOUT_MS = 500;
 
 /**
  * Creates the adapter that carries events between processes. Events before
- * `onListening` were not received. `onError` means that one was dropped.
+ * `onListening` were not received. `onError` means that one may have been missed.
  */
 export function createSocketAdapter({
   databaseUrl,
@@ -41,6 +42,8 @@ export function createSocketAdapter({
       } catch (error) {
         const canRetry = !isClosing && performance.now() < deadline;
         if (!canRetry || !isTransientError(error)) {
+          // The adapter calls no errorHandler when sending an attachment fails.
+          logger.error({ error }, 'Socket adapter statement failed');
           throw error;
         }
         await sleep(RETRY_DELAY_MS);
@@ -60,10 +63,17 @@ export function createSocketAdapter({
     await waitForImmediate();
   }
 
-  /** Resolves once the events emitted so far have left. A large one takes two statements. */
-  async function flush() {
-    await settlePendingQueries();
-    await settlePendingQueries();
+  /**
+   * Waits until the events emitted so far have left or failed, for at most
+   * FLUSH_TIMEOUT_MS. Those that remain are still retried.
+   */
+  function flush() {
+    // A large event takes two statements.
+    const settlement = settlePendingQueries().then(settlePendingQueries);
+    return Promise.race([
+      settlement,
+      sleep(FLUSH_TIMEOUT_MS, undefined, { ref: false }),
+    ]);
   }
 
   // pool.end() would abandon the statements that wait for a connection.

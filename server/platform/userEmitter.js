@@ -10,8 +10,8 @@ function selectLocalSockets(io, userIds) {
   if (sockets.size > userIds.length * MAX_SCANNED_SOCKETS_PER_USER) {
     return io.local.to(userIds.map(getUserRoom));
   }
-  // Without rooms, Socket.IO writes in connection order, which is also memory
-  // order. For thousands of sockets that is faster than the order of their users.
+  // Without rooms, Socket.IO writes in connection order, which measures faster for
+  // thousands of sockets. `except` needs every socket to stay in the room of its id.
   const recipientIds = new Set(userIds);
   const otherSocketIds = [...sockets.values()]
     .filter(socket => !recipientIds.has(socket.data.userId))

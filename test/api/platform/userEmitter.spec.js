@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { sql } from '../../../server/platform/database.js';
 import { createUser } from '../../support/fixtures/users.js';
 import { connectSocket } from '../../support/socketClient.js';
 import { startTestServer } from '../../support/testServer.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const USER_COUNT = 6;
 
@@ -33,6 +35,10 @@ afterAll(async () => {
   await otherServer.stop();
   await sender.stop();
 });
+
+function createUserIds(userCount) {
+  return Array.from({ length: userCount }, () => randomUUID());
+}
 
 /** Emits a new event to `userIds`, and returns how many copies each connection got. */
 async function emitAndCountCopies(userIds) {
@@ -63,12 +69,8 @@ test("an emit reaches its users' sockets once on each process, and no others", a
     // 500 ids exceed a NOTIFY, so they travel through the attachment table.
     fc.constantFrom(0, 500),
     async (connectedUserIds, offlineUserCount) => {
-      const offlineUserIds = Array.from({ length: offlineUserCount }, () =>
-        randomUUID(),
-      );
-
       const copyCounts = await emitAndCountCopies([
-        ...offlineUserIds,
+        ...createUserIds(offlineUserCount),
         ...connectedUserIds,
       ]);
 
@@ -85,4 +87,35 @@ test("an emit reaches its users' sockets once on each process, and no others", a
 
 test('an emit to no users reaches nobody', async () => {
   expect(await emitAndCountCopies([])).toEqual(connections.map(() => 0));
+});
+
+test('an emit whose attachment cannot be stored is logged', async () => {
+  const errorMessages = [];
+  const server = await startTestServer({
+    logger: { warn() {}, error: (_, message) => errorMessages.push(message) },
+  });
+  await server.database.query(
+    sql`ALTER TABLE socket_io_attachments ADD CHECK (false)`,
+  );
+
+  await server.context.emitToUsers(createUserIds(500), 'event', {});
+  await waitUntil(() => errorMessages.length > 0).finally(server.stop);
+
+  expect(errorMessages).toEqual(['Socket adapter statement failed']);
+});
+
+test('an emit reaches local sockets while the adapter is blocked', async () => {
+  const [{ userId, socket }] = connections;
+
+  const payload = await sender.database.runTransaction(async transaction => {
+    await transaction.query(sql`LOCK socket_io_attachments`);
+    sender.context.emitToUsers(
+      [userId, ...createUserIds(500)],
+      'event',
+      'text',
+    );
+    return socket.waitForPayload('event');
+  });
+
+  expect(payload).toBe('text');
 });
