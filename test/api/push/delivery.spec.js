@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS } from '@townbell/common/constants.js';
+import { DAILY_PUSH_CAP } from '@townbell/common/push.js';
+import { CLIENT_EVENTS, SERVER_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { resendUnacknowledgedPushes } from '../../../server/push/replay.js';
 import {
@@ -64,6 +66,26 @@ describe('connected devices', () => {
     expect(await listReceivedPushes(socket)).toMatchObject([
       { body: users[1].id },
     ]);
+  });
+
+  test('a follower at the cap gets the For You card without a push', async () => {
+    const { publisher, follower } = await createFollowedPublisher(server);
+    for (let index = 0; index < DAILY_PUSH_CAP; index += 1) {
+      await publishAndSend(server, publisher);
+    }
+    const socket = await connectSocket(server, follower);
+    await socket.emitWithAck(CLIENT_EVENTS.subscriptionsUpdate, {
+      feeds: ['for-you'],
+      actionIds: [],
+    });
+
+    const action = await publishAndSend(server, publisher);
+    await socket.waitForPayload(
+      SERVER_EVENTS.actionChanged,
+      payload => payload.actionId === action.id,
+    );
+
+    expect(await listReceivedPushes(socket)).toEqual([]);
   });
 
   test('a signed-out device gets nothing', async () => {
