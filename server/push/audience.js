@@ -36,7 +36,12 @@ export async function prepareRecipientQuery(
   return sql`
     ${unmutedFollowers} AND NOT EXISTS (
       SELECT FROM (
-        SELECT user_id FROM notifications WHERE message_id = ANY(${messageIds}) ${userFilter}
+        SELECT user_id FROM (
+          SELECT user_id FROM notifications WHERE message_id = ANY(${messageIds}) ${userFilter}
+          UNION ALL
+          SELECT unnest(user_ids) FROM push_batches
+          WHERE message_id = ANY(${messageIds}) AND NOT has_inbox_rows
+        ) AS recent_recipients
         GROUP BY user_id HAVING count(*) >= ${DAILY_PUSH_CAP}
       ) AS capped_users
       WHERE capped_users.user_id = follows.user_id

@@ -2,10 +2,15 @@ import { MINUTE_MS, SECOND_MS } from '@townbell/common/constants.js';
 
 import { sql } from '../platform/database.js';
 import { enqueueJob } from '../platform/jobs.js';
+import { deleteBatch, listBatchIds, listBatchUserIds } from './batches.js';
 import { fanOutMessages } from './fanOut.js';
+import {
+  ensureInboxRows,
+  insertInboxRows,
+  insertInboxRowsInOrder,
+} from './inboxRows.js';
 import { buildPush, findUnexpiredMessage } from './messages.js';
 
-const BATCH_SIZE = 5000;
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 
@@ -18,14 +23,18 @@ function getRetryDelayMs(retryCount) {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
 }
 
+function findFailure(results) {
+  return results.find(result => result.status === 'rejected');
+}
+
 /** Hands `message` to the gateway, and queues a retry for only the refused users. */
-async function sendBatch(context, message, userIds, retryCount) {
+async function sendToUsers(context, message, userIds, retryCount) {
   const { database, logger, pushGateway } = context;
   const { title, body, data } = buildPush(message);
   const results = await Promise.allSettled(
     userIds.map(async userId => pushGateway.send(userId, title, body, data)),
   );
-  const failure = results.find(result => result.status === 'rejected');
+  const failure = findFailure(results);
   if (!failure) {
     return;
   }
@@ -44,41 +53,39 @@ async function sendBatch(context, message, userIds, retryCount) {
   );
 }
 
-async function listNextRecipientIds(database, message) {
-  // A LIMIT that the planner cannot read makes it walk the primary key. Otherwise
-  // it expects few rows for a new message and sorts them all for every batch.
-  const { userIds } = await database.queryOne(sql`
-    SELECT to_json(ARRAY(
-      SELECT user_id FROM notifications
-      WHERE message_id = ${message.id} AND user_id > ${message.lastSentUserId}
-      ORDER BY user_id LIMIT (SELECT ${BATCH_SIZE}::integer)
-    )) AS user_ids`);
-  return userIds;
+async function sendBatch(context, messageId, batchId) {
+  const [message, userIds] = await Promise.all([
+    findUnexpiredMessage(context, messageId),
+    listBatchUserIds(context.database, batchId),
+  ]);
+  if (message) {
+    await sendToUsers(context, message, userIds, 0);
+  }
 }
 
-/** Sends the next batch and returns whether more recipients may remain. */
-async function sendNextBatch(context, messageId) {
-  const message = await findUnexpiredMessage(context, messageId);
-  if (!message) {
-    return false;
+async function sendBatches(context, messageId, batchIds) {
+  for (const batchId of batchIds) {
+    await sendBatch(context, messageId, batchId);
+    // ensureInboxRows requires that sending leads the inbox by at most one batch.
+    await insertInboxRows(context.database, batchId);
+    await deleteBatch(context.database, batchId);
   }
-  const userIds = await listNextRecipientIds(context.database, message);
-  if (userIds.length === 0) {
-    return false;
-  }
-  await sendBatch(context, message, userIds, 0);
-  await context.database.query(sql`
-    UPDATE push_messages SET last_sent_user_id = ${userIds.at(-1)} WHERE id = ${messageId}`);
-  return userIds.length === BATCH_SIZE;
 }
 
 async function sendPush(context, { messageId, publisherId }) {
   if (publisherId) {
     await fanOutMessages(context, publisherId);
   }
-  let hasMoreRecipients = true;
-  while (hasMoreRecipients) {
-    hasMoreRecipients = await sendNextBatch(context, messageId);
+  const batchIds = await listBatchIds(context.database, messageId);
+  // The batches are committed, so sending and inserting can run side by side.
+  // Both must settle before a failure is thrown, or the job's retry would overlap them.
+  const results = await Promise.allSettled([
+    sendBatches(context, messageId, batchIds),
+    insertInboxRowsInOrder(context.database, batchIds),
+  ]);
+  const failure = findFailure(results);
+  if (failure) {
+    throw failure.reason;
   }
 }
 
@@ -88,12 +95,13 @@ async function retryPush(context, { messageId, userIds, retryCount }) {
   if (!message) {
     return;
   }
+  await ensureInboxRows(context.database, userIds);
   const rows = await context.database.query(sql`
     SELECT user_id FROM notifications WHERE message_id = ${messageId} AND user_id = ANY(${userIds})
     EXCEPT
     SELECT user_id FROM push_receipts WHERE message_id = ${messageId} AND user_id = ANY(${userIds})`);
   const remainingUserIds = rows.map(row => row.userId);
-  await sendBatch(context, message, remainingUserIds, retryCount);
+  await sendToUsers(context, message, remainingUserIds, retryCount);
 }
 
 export const DELIVERY_TASKS = { sendPush, retryPush };

@@ -1,7 +1,7 @@
 import { sql } from '../platform/database.js';
 import { acquireFanOutLock } from './fanOut.js';
 
-// A fan-out takes no user locks, so one in progress could write a row after the erasure.
+// A fan-out takes no user locks, so one in progress could record the user after the erasure.
 async function blockFanOuts(transaction, userId) {
   const follows = await transaction.query(
     sql`SELECT publisher_id FROM follows WHERE user_id = ${userId} ORDER BY publisher_id`,
@@ -11,12 +11,16 @@ async function blockFanOuts(transaction, userId) {
   }
 }
 
-/** Deletes the user's devices, inbox, receipts and the notices written only to them. */
+/** Deletes the user's devices, unsent pushes, inbox, receipts and the notices written only to them. */
 export async function erasePushData(context, transaction, userId) {
   await blockFanOuts(transaction, userId);
   await transaction.query(sql`
     DELETE FROM devices USING sessions
     WHERE sessions.id = devices.session_id AND sessions.user_id = ${userId}`);
+  // This waits for a batch whose inbox rows are being inserted, so it must precede the DELETE.
+  await transaction.query(sql`
+    UPDATE push_batches SET user_ids = array_remove(user_ids, ${userId})
+    WHERE ${userId} BETWEEN first_user_id AND last_user_id AND ${userId} = ANY(user_ids)`);
   await transaction.query(sql`
     WITH erased AS (DELETE FROM notifications WHERE user_id = ${userId} RETURNING message_id)
     DELETE FROM push_messages

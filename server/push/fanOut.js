@@ -1,6 +1,7 @@
 import { sql } from '../platform/database.js';
 import { acquireTransactionLock } from '../platform/locks.js';
 import { prepareRecipientQuery } from './audience.js';
+import { insertBatches } from './batches.js';
 import { ACTION_JOIN, buildUnexpiredCondition } from './messages.js';
 
 /** Serializes a publisher's fan-outs on all processes, which keeps the cap exact. */
@@ -8,26 +9,17 @@ export function acquireFanOutLock(transaction, publisherId) {
   return acquireTransactionLock(transaction, `fan-out:${publisherId}`);
 }
 
-async function insertInboxRows(transaction, message, now) {
-  const recipients = await prepareRecipientQuery(
+async function recordRecipients(transaction, message, now) {
+  const recipientQuery = await prepareRecipientQuery(
     transaction,
     message.publisherId,
     now,
   );
-  // Sorted rows fill both indexes page by page.
-  await transaction.query(sql`
-    WITH inbox_rows AS (
-      INSERT INTO notifications (message_id, user_id, created_at)
-      SELECT ${message.id}, user_id, ${now} FROM (${recipients}) AS recipients
-      ORDER BY user_id
-      RETURNING 1
-    )
-    UPDATE push_messages SET sent_count = (SELECT count(*) FROM inbox_rows)
-    WHERE id = ${message.id}`);
+  return insertBatches(transaction, message.id, recipientQuery);
 }
 
 /**
- * Writes the inbox rows of the publisher's queued messages, oldest first, so
+ * Records the recipients of the publisher's queued messages, oldest first, so
  * that the cap holds back the latest push in whichever order the jobs run.
  */
 export function fanOutMessages({ database, clock }, publisherId) {
@@ -42,12 +34,12 @@ export function fanOutMessages({ database, clock }, publisherId) {
 
     for (const message of messages) {
       const now = clock.now();
-      if (message.isUnexpired) {
-        await insertInboxRows(transaction, message, now);
-      }
-      await transaction.query(
-        sql`UPDATE push_messages SET fanned_out_at = ${now} WHERE id = ${message.id}`,
-      );
+      const sentCount = message.isUnexpired
+        ? await recordRecipients(transaction, message, now)
+        : 0;
+      await transaction.query(sql`
+        UPDATE push_messages SET fanned_out_at = ${now}, sent_count = ${sentCount}
+        WHERE id = ${message.id}`);
     }
   });
 }

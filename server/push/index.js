@@ -12,10 +12,12 @@ import {
   registerDeliveryRoutes,
   registerEditorRoutes,
   registerInboxRoutes,
+  registerInboxRowMiddleware,
 } from './routes.js';
 
 export default {
   registerRoutes(router, context) {
+    registerInboxRowMiddleware(router, context);
     registerDeliveryRoutes(router, context);
     registerInboxRoutes(router, context);
     registerEditorRoutes(router, context);

@@ -32,7 +32,7 @@ export function buildPush(message) {
 
 export function findUnexpiredMessage({ database, clock }, messageId) {
   return database.queryOne(sql`
-    SELECT ${MESSAGE_COLUMNS}, last_sent_user_id
+    SELECT ${MESSAGE_COLUMNS}
     FROM push_messages ${ACTION_JOIN}
     WHERE push_messages.id = ${messageId} AND ${buildUnexpiredCondition(clock.now())}`);
 }

@@ -2,7 +2,9 @@ import { buildActionLink } from '@townbell/common/links.js';
 import { buildActionPushText } from '@townbell/common/push.js';
 
 import { sql } from '../platform/database.js';
+import { insertBatches, listBatchIds } from './batches.js';
 import { enqueuePush } from './delivery.js';
+import { insertInboxRowsInOrder } from './inboxRows.js';
 
 /** Queues the one push of an action, atomically with `transaction`. */
 export async function queueActionPush(
@@ -33,20 +35,21 @@ export async function notifyUsers(
   { userIds, title, body, url },
 ) {
   const now = clock.now();
+  const recipientQuery = sql`
+    SELECT id AS user_id FROM users WHERE id = ANY(${userIds}) AND deleted_at IS NULL`;
   const message = await transaction.queryOne(sql`
-    WITH recipients AS (
-      SELECT id FROM users WHERE id = ANY(${userIds}) AND deleted_at IS NULL
-    ), message AS (
-      INSERT INTO push_messages (title, body, url, created_at, fanned_out_at)
-      SELECT ${title}, ${body}, ${url}, ${now}, ${now}
-      WHERE EXISTS (SELECT FROM recipients)
-      RETURNING id
-    ), inbox_rows AS (
-      INSERT INTO notifications (message_id, user_id, created_at)
-      SELECT message.id, recipients.id, ${now} FROM message, recipients
-    )
-    SELECT id FROM message`);
-  if (message) {
-    await enqueuePush(transaction, { messageId: message.id });
+    INSERT INTO push_messages (title, body, url, created_at, fanned_out_at)
+    SELECT ${title}, ${body}, ${url}, ${now}, ${now}
+    WHERE EXISTS (${recipientQuery})
+    RETURNING id`);
+  if (!message) {
+    return;
   }
+  await insertBatches(transaction, message.id, recipientQuery);
+  // An account's erasure finds its notices through their inbox rows.
+  await insertInboxRowsInOrder(
+    transaction,
+    await listBatchIds(transaction, message.id),
+  );
+  await enqueuePush(transaction, { messageId: message.id });
 }

@@ -5,6 +5,7 @@ import DataLoader from 'dataloader';
 import { sql } from '../platform/database.js';
 import { handleSocketEvent } from '../platform/sockets.js';
 import { recordFunnelStage } from './funnel.js';
+import { ensureInboxRows } from './inboxRows.js';
 
 const BATCH_DELAY_MS = 100;
 const MAX_BATCH_SIZE = 5000;
@@ -41,6 +42,8 @@ export function buildReceipts(messageIds, { userId, sessionId }) {
 export function listenForAcknowledgements(context) {
   const receiptWriter = new DataLoader(
     async receipts => {
+      const userIds = receipts.map(receipt => receipt.userId);
+      await ensureInboxRows(context.database, userIds);
       await insertReceipts(context.database, receipts);
       return receipts;
     },

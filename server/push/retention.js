@@ -22,6 +22,10 @@ async function purgeNextMessage(transaction, cutoff) {
       sql`DELETE FROM push_messages WHERE id = ${messageId}`,
     );
   }
+  // Batches remain only if the message's job never finished.
+  await transaction.query(
+    sql`DELETE FROM push_batches WHERE message_id = ${messageId}`,
+  );
   await transaction.query(
     sql`DELETE FROM notifications WHERE message_id = ${messageId}`,
   );

@@ -4,6 +4,7 @@ import {
   readMarkerSchema,
 } from '@townbell/common/schemas/notifications.js';
 
+import { createBatcher } from '../platform/batching.js';
 import { buildSinglePage, parsePageQuery } from '../platform/paging.js';
 import { parseId, parseInput } from '../platform/validation.js';
 import { requireEditor } from '../publishers/editors.js';
@@ -15,11 +16,24 @@ import {
   markNotificationOpened,
   markNotificationsRead,
 } from './inbox.js';
+import { ensureInboxRows } from './inboxRows.js';
 import { buildReceipts, insertReceipts } from './receipts.js';
 import { listPendingPushes } from './replay.js';
 
 function getSession(request) {
   return { sessionId: request.sessionId, userId: request.user.id };
+}
+
+/** Register it first: every notification route relies on the user's inbox rows. */
+export function registerInboxRowMiddleware(router, { database }) {
+  const ensureUserInboxRows = createBatcher(async userIds => {
+    await ensureInboxRows(database, userIds);
+    return userIds;
+  });
+  router.use('/v1/notifications', async (request, response, next) => {
+    await ensureUserInboxRows(request.user.id);
+    next();
+  });
 }
 
 export function registerDeliveryRoutes(router, context) {

@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '@townbell/common/constants.js';
+import { HISTORY_LINK } from '@townbell/common/links.js';
 import { runner as migrateSchema } from 'node-pg-migrate';
 
-import { createDatabase } from '../../../server/platform/database.js';
+import { createDatabase, sql } from '../../../server/platform/database.js';
+import { enqueueJob } from '../../../server/platform/jobs.js';
 import {
   applyMigrations,
   MIGRATIONS_DIRECTORY,
 } from '../../../server/platform/migrations.js';
+import { BATCH_SIZE } from '../../../server/push/batches.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { createTestDatabase } from '../../support/databases.js';
 import { createAction } from '../../support/fixtures/actions.js';
 import { insertRow } from '../../support/fixtures/insertRow.js';
 import { createPublisher } from '../../support/fixtures/publishers.js';
+import { insertFollowers } from '../../support/fixtures/push.js';
 import { createMovableClock } from '../../support/standIns/clock.js';
+import { createListPushGateway } from '../../support/standIns/pushGateway.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 12;
@@ -23,7 +28,7 @@ let testDatabase;
 let database;
 let server;
 
-beforeAll(async () => {
+beforeEach(async () => {
   testDatabase = await createTestDatabase({ isEmpty: true });
   database = createDatabase({ databaseUrl: testDatabase.url, logger: console });
   await migrateSchema({
@@ -36,8 +41,9 @@ beforeAll(async () => {
   });
 });
 
-afterAll(async () => {
+afterEach(async () => {
   await server?.stop();
+  server = null;
   await database.close();
   await testDatabase.drop();
 });
@@ -80,4 +86,35 @@ test("the first release's completions are in the results after an upgrade", asyn
   expect(results.series.map(point => point.completionCount)).toEqual([
     0, 2, 2, 3,
   ]);
+});
+
+test('a partly sent push reaches its remaining recipients after an upgrade', async () => {
+  const publisher = await createPublisher({ database, clock });
+  const userIds = await insertFollowers(
+    { database, clock },
+    publisher,
+    BATCH_SIZE + 2,
+  );
+  const message = await insertRow(database, 'push_messages', {
+    title: 'Event cancelled',
+    body: 'The rally will not take place.',
+    url: HISTORY_LINK,
+    createdAt: clock.now(),
+    fannedOutAt: clock.now(),
+    lastSentUserId: userIds[0],
+  });
+  await database.query(sql`
+    INSERT INTO notifications (message_id, user_id, created_at)
+    SELECT ${message.id}, unnest(${userIds}::uuid[]), ${clock.now()}`);
+  const gateway = createListPushGateway();
+
+  await applyMigrations(testDatabase.url);
+  await enqueueJob(database, 'sendPush', { messageId: message.id });
+  server = await startTestServer({
+    databaseUrl: testDatabase.url,
+    createPushGateway: () => gateway,
+  });
+  await server.waitForJobs();
+
+  expect(gateway.pushes.map(push => push.userId)).toEqual(userIds.slice(1));
 });

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@townbell/common/constants.js';
 import fc from 'fast-check';
 
-import { sql } from '../../../server/platform/database.js';
+import { BATCH_SIZE } from '../../../server/push/batches.js';
 import { acquireFanOutLock } from '../../../server/push/fanOut.js';
 import { createAction, publishAction } from '../../support/fixtures/actions.js';
 import { createPublisher } from '../../support/fixtures/publishers.js';
@@ -9,6 +9,7 @@ import {
   acknowledgePending,
   createFollowedPublisher,
   createFollower,
+  insertFollowers,
   listInbox,
   publishAndSend,
   sendNotice,
@@ -71,16 +72,9 @@ describe('recipients', () => {
   });
 
   test('an audience larger than one batch gets one push each', async () => {
-    const followerCount = 5001;
+    const followerCount = BATCH_SIZE + 1;
     const publisher = await createPublisher(server);
-    await server.database.query(sql`
-      WITH followers AS (
-        INSERT INTO users (auth_id, email, created_at)
-        SELECT number, number || '@example.test', now() FROM generate_series(1, ${followerCount}) AS number
-        RETURNING id
-      )
-      INSERT INTO follows (user_id, publisher_id, created_at)
-      SELECT id, ${publisher.id}, now() FROM followers`);
+    await insertFollowers(server, publisher, followerCount);
 
     const action = await publishAndSend(server, publisher);
 

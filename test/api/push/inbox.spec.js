@@ -7,6 +7,7 @@ import {
   acknowledgePending,
   createDevice,
   createFollowedPublisher,
+  getUnreadCount,
   listInbox,
   publishAndSend,
   sendNotice,
@@ -15,10 +16,6 @@ import { createUser } from '../../support/fixtures/users.js';
 import { setUpTestServer } from '../../support/testServer.js';
 
 const server = setUpTestServer();
-
-async function getUnreadCount(user) {
-  return (await user.get('/v1/notifications/unread')).body.unreadCount;
-}
 
 async function createUserWithNotices(bodies) {
   const user = await createUser(server);

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@townbell/common/constants.js';
 import { DAILY_PUSH_CAP } from '@townbell/common/push.js';
 
 import { sql } from '../../../server/platform/database.js';
+import { withInboxLock } from '../../support/fixtures/push.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { startCluster } from './cluster.js';
 import { startLiveClient } from './liveClient.js';
@@ -51,10 +52,9 @@ export function setUpScenario({ userCount = 40 } = {}) {
   return scenario;
 }
 
-/** Blocks the next fan-out inside its transaction and calls `callback` with its node. */
+/** Blocks the next insert of inbox rows and calls `callback` with its node. */
 export function interruptFanOut({ database, nodes }, callback) {
-  return database.runTransaction(async transaction => {
-    await transaction.query(sql`LOCK TABLE notifications IN SHARE MODE`);
+  return withInboxLock(database, async () => {
     const { applicationName } = await waitUntil(() =>
       database.queryOne(sql`
         SELECT application_name FROM pg_stat_activity
