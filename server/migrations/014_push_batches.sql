@@ -17,7 +17,7 @@ ALTER TABLE push_batches ALTER COLUMN user_ids SET STORAGE EXTERNAL;
 INSERT INTO push_batches (message_id, user_ids, has_inbox_rows)
 SELECT push_messages.id, array_agg(user_id ORDER BY user_id), true
 FROM push_messages, LATERAL (
-  SELECT user_id, (row_number() OVER (ORDER BY user_id) - 1) / 5000 AS batch_index
+  SELECT user_id, (row_number() OVER (ORDER BY user_id) - 1) / 10000 AS batch_index
   FROM notifications
   WHERE message_id = push_messages.id AND user_id > last_sent_user_id
 ) AS unsent_recipients

@@ -1,8 +1,10 @@
 import { sql } from '../platform/database.js';
 
-export const BATCH_SIZE = 5000;
+// A batch's acknowledgements delay the next batch, and requests can wait for its
+// inbox rows. This size keeps both delays short.
+export const MAX_BATCH_SIZE = 10_000;
 
-/** Splits the `user_id`s of `recipientQuery` into batches, and returns the recipient count. */
+/** Splits the `user_id`s of `recipientQuery` into equal batches, and returns the recipient count. */
 export async function insertBatches(transaction, messageId, recipientQuery) {
   // Sorted ids fill both indexes of the inbox page by page.
   const { recipientCount } = await transaction.queryOne(sql`
@@ -10,12 +12,17 @@ export async function insertBatches(transaction, messageId, recipientQuery) {
       SELECT ARRAY(
         SELECT user_id FROM (${recipientQuery}) AS recipient ORDER BY user_id
       ) AS user_ids
+    ), sizes AS (
+      SELECT recipient_count, ceil(recipient_count::numeric / ${MAX_BATCH_SIZE})::bigint AS batch_count
+      FROM (SELECT cardinality(user_ids) AS recipient_count FROM recipients) AS counted
     ), batches AS (
       INSERT INTO push_batches (message_id, user_ids)
-      SELECT ${messageId}, user_ids[start_index : start_index + ${BATCH_SIZE} - 1]
-      FROM recipients, generate_series(1, cardinality(user_ids), ${BATCH_SIZE}) AS start_index
+      SELECT ${messageId}, user_ids[
+        recipient_count * batch_index / batch_count + 1 : recipient_count * (batch_index + 1) / batch_count
+      ]
+      FROM recipients, sizes, generate_series(0, batch_count - 1) AS batch_index
     )
-    SELECT cardinality(user_ids) AS recipient_count FROM recipients`);
+    SELECT recipient_count FROM sizes`);
   return recipientCount;
 }
 

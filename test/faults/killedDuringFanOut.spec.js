@@ -1,10 +1,13 @@
 import { startMailbox } from '../../dev/standIns/mailbox.js';
 import { systemClock } from '../../server/platform/clock.js';
 import { createDatabase, sql } from '../../server/platform/database.js';
-import { BATCH_SIZE } from '../../server/push/batches.js';
-import { acquireFanOutLock } from '../../server/push/fanOut.js';
+import { MAX_BATCH_SIZE } from '../../server/push/batches.js';
 import { createTestDatabase } from '../support/databases.js';
-import { publishAction } from '../support/fixtures/actions.js';
+import {
+  publishBeforeFanOut,
+  publishWithBlockedBatch,
+  waitForBlockedStatement,
+} from '../support/fanOutLocks.js';
 import { createPublisher } from '../support/fixtures/publishers.js';
 import { insertFollowers } from '../support/fixtures/push.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -12,7 +15,7 @@ import { createListPushGateway } from '../support/standIns/pushGateway.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const FOLLOWER_COUNT = 2 * BATCH_SIZE + 1;
+const FOLLOWER_COUNT = 3 * MAX_BATCH_SIZE;
 const TERMINATION_TIMEOUT_MS = 5000;
 
 let testDatabase;
@@ -45,47 +48,21 @@ afterEach(async () => {
   await testDatabase.drop();
 });
 
-function waitForBlockedStatement(pattern) {
-  return waitUntil(() =>
-    database.queryOne(sql`
-      SELECT pid FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE ${pattern}`),
-  );
-}
-
-/** Publishes, and calls `callback` before the job can start its fan-out. */
-function publishBeforeFanOut(callback) {
-  return database.runTransaction(async transaction => {
-    await acquireFanOutLock(transaction, publisher.id);
-    await publishAction(publisher);
-    await callback();
-  });
-}
-
 /** Kills the server after it has inserted the batches and before it commits them. */
 function publishAndKillBeforeCommit() {
   return database.runTransaction(async transaction => {
-    await publishBeforeFanOut(() =>
+    await publishBeforeFanOut(database, publisher, () =>
       transaction.query(sql`SELECT FROM push_messages FOR NO KEY UPDATE`),
     );
-    await waitForBlockedStatement('%UPDATE push_messages%');
+    await waitForBlockedStatement(database, '%UPDATE push_messages%');
     await firstProcess.stop('SIGKILL');
   });
 }
 
 /** Kills the server after its first batch, and before the second has inbox rows. */
 function publishAndKillInSecondBatch() {
-  return database.runTransaction(async transaction => {
-    // An uncommitted row with the same key blocks the second batch's insert.
-    await transaction.query(sql`SAVEPOINT before_conflicting_row`);
-    await publishBeforeFanOut(() =>
-      transaction.query(sql`
-        INSERT INTO notifications (message_id, user_id, created_at)
-        SELECT id, ${followerIds[BATCH_SIZE]}, created_at FROM push_messages`),
-    );
-    const { pid } = await waitForBlockedStatement(
-      '%INSERT INTO notifications%',
-    );
+  const userId = followerIds[MAX_BATCH_SIZE];
+  return publishWithBlockedBatch(database, { publisher, userId }, async pid => {
     await waitUntil(
       async () =>
         (await database.query(sql`SELECT FROM push_batches`)).length === 2,
@@ -95,7 +72,6 @@ function publishAndKillInSecondBatch() {
     await database.query(
       sql`SELECT pg_terminate_backend(${pid}, ${TERMINATION_TIMEOUT_MS})`,
     );
-    await transaction.query(sql`ROLLBACK TO before_conflicting_row`);
   });
 }
 
@@ -130,6 +106,6 @@ test('a server killed while sending resumes at the unfinished batch', async () =
 
   expect(await finishJobOnNewServer()).toEqual({
     inboxUserIds: followerIds,
-    sentUserIds: followerIds.slice(BATCH_SIZE),
+    sentUserIds: followerIds.slice(MAX_BATCH_SIZE),
   });
 });

@@ -10,7 +10,7 @@ import {
   applyMigrations,
   MIGRATIONS_DIRECTORY,
 } from '../../../server/platform/migrations.js';
-import { BATCH_SIZE } from '../../../server/push/batches.js';
+import { MAX_BATCH_SIZE } from '../../../server/push/batches.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { createTestDatabase } from '../../support/databases.js';
 import { createAction } from '../../support/fixtures/actions.js';
@@ -93,7 +93,7 @@ test('a partly sent push reaches its remaining recipients after an upgrade', asy
   const userIds = await insertFollowers(
     { database, clock },
     publisher,
-    BATCH_SIZE + 2,
+    MAX_BATCH_SIZE + 2,
   );
   const message = await insertRow(database, 'push_messages', {
     title: 'Event cancelled',

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@townbell/common/constants.js';
 import fc from 'fast-check';
 
-import { BATCH_SIZE } from '../../../server/push/batches.js';
+import { MAX_BATCH_SIZE } from '../../../server/push/batches.js';
 import { acquireFanOutLock } from '../../../server/push/fanOut.js';
 import { createAction, publishAction } from '../../support/fixtures/actions.js';
 import { createPublisher } from '../../support/fixtures/publishers.js';
@@ -72,7 +72,7 @@ describe('recipients', () => {
   });
 
   test('an audience larger than one batch gets one push each', async () => {
-    const followerCount = BATCH_SIZE + 1;
+    const followerCount = MAX_BATCH_SIZE + 1;
     const publisher = await createPublisher(server);
     await insertFollowers(server, publisher, followerCount);
 

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { DAY_MS } from '@townbell/common/constants.js';
 import { buildActionLink } from '@townbell/common/links.js';
 import {
@@ -8,11 +9,18 @@ import { CLIENT_EVENTS } from '@townbell/common/socketEvents.js';
 
 import { sql } from '../../../server/platform/database.js';
 import { enqueueJob } from '../../../server/platform/jobs.js';
-import { BATCH_SIZE } from '../../../server/push/batches.js';
+import { listBatchIds, MAX_BATCH_SIZE } from '../../../server/push/batches.js';
 import { enqueuePush } from '../../../server/push/delivery.js';
 import { fanOutMessages } from '../../../server/push/fanOut.js';
-import { ensureInboxRows } from '../../../server/push/inboxRows.js';
+import {
+  ensureInboxRows,
+  insertInboxRows,
+} from '../../../server/push/inboxRows.js';
 import { deleteExpiredRows } from '../../../server/server.js';
+import {
+  publishWithBlockedBatch,
+  waitForBlockedStatement,
+} from '../../support/fanOutLocks.js';
 import { createAction } from '../../support/fixtures/actions.js';
 import { insertRow } from '../../support/fixtures/insertRow.js';
 import { createPublisher } from '../../support/fixtures/publishers.js';
@@ -192,12 +200,67 @@ describe('a push whose inbox rows are not inserted yet', () => {
   });
 });
 
-test('ensureInboxRows inserts no batch that cannot have been sent', async () => {
-  const publisher = await createPublisher(server);
-  const followerIds = await insertFollowers(server, publisher, BATCH_SIZE + 1);
+describe('ensureInboxRows for a recipient in the second batch', () => {
+  let message;
+  let userId;
+
+  beforeEach(async () => {
+    const publisher = await createPublisher(server);
+    userId = (await insertFollowers(server, publisher, MAX_BATCH_SIZE + 1)).at(
+      -1,
+    );
+    message = await fanOutWithoutJob(publisher);
+  });
+
+  test('inserts nothing while the first batch has no rows', async () => {
+    await ensureInboxRows(server.database, [userId]);
+
+    expect(await listInboxUserIds(message)).toEqual([]);
+  });
+
+  test('inserts their row once the first batch has rows', async () => {
+    const [firstBatchId] = await listBatchIds(server.database, message.id);
+    await insertInboxRows(server.database, firstBatchId);
+
+    await ensureInboxRows(server.database, [userId]);
+
+    expect(await listInboxUserIds(message)).toContain(userId);
+  });
+});
+
+test('simultaneous inserts of one batch use one connection', async () => {
+  const { database } = server;
+  const { publisher } = await createFollowedPublisher(server);
   const message = await fanOutWithoutJob(publisher);
+  const [batchId] = await listBatchIds(database, message.id);
+  const countedDatabase = { query: jest.fn(database.query) };
 
-  await ensureInboxRows(server.database, [followerIds.at(-1)]);
+  await Promise.all([
+    insertInboxRows(countedDatabase, batchId),
+    insertInboxRows(countedDatabase, batchId),
+  ]);
 
-  expect(await listInboxUserIds(message)).toEqual([]);
+  expect(countedDatabase.query).toHaveBeenCalledTimes(1);
+});
+
+test('an account deleted during the insert of its inbox row keeps no row', async () => {
+  const { database } = server;
+  const { publisher, follower } = await createFollowedPublisher(server);
+  let deletion;
+
+  await publishWithBlockedBatch(
+    database,
+    { publisher, userId: follower.id },
+    async () => {
+      deletion = follower.delete('/v1/me').then(response => response.status);
+      await waitForBlockedStatement(database, '%array_remove%');
+    },
+  );
+
+  expect(await deletion).toBe(204);
+  expect(
+    await database.query(
+      sql`SELECT message_id FROM notifications WHERE user_id = ${follower.id}`,
+    ),
+  ).toEqual([]);
 });

@@ -3,7 +3,10 @@ import { MINUTE_MS } from '@townbell/common/constants.js';
 import { DAILY_PUSH_CAP } from '@townbell/common/push.js';
 
 import { sql } from '../../../server/platform/database.js';
-import { withInboxLock } from '../../support/fixtures/push.js';
+import {
+  INBOX_INSERT_PATTERN,
+  waitForBlockedStatement,
+} from '../../support/fanOutLocks.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { startCluster } from './cluster.js';
 import { startLiveClient } from './liveClient.js';
@@ -54,12 +57,11 @@ export function setUpScenario({ userCount = 40 } = {}) {
 
 /** Blocks the next insert of inbox rows and calls `callback` with its node. */
 export function interruptFanOut({ database, nodes }, callback) {
-  return withInboxLock(database, async () => {
-    const { applicationName } = await waitUntil(() =>
-      database.queryOne(sql`
-        SELECT application_name FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'
-          AND query LIKE '%INSERT INTO notifications%'`),
+  return database.runTransaction(async transaction => {
+    await transaction.query(sql`LOCK TABLE notifications IN SHARE MODE`);
+    const { applicationName } = await waitForBlockedStatement(
+      database,
+      INBOX_INSERT_PATTERN,
     );
     const node = nodes.find(({ name }) => name === applicationName);
     await callback(node);
