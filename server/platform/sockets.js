@@ -4,7 +4,7 @@ import { SECOND_MS } from '@townbell/common/constants.js';
 import { Server } from 'socket.io';
 
 import { convertToApiError } from './http.js';
-import { listenForResyncs, resyncLocalSockets } from './resync.js';
+import { createResync } from './resync.js';
 import { createSocketAdapter } from './socketAdapter.js';
 import { createUpgradeLimiter, limitMessageRate } from './socketLimits.js';
 import { parseInput } from './validation.js';
@@ -24,7 +24,7 @@ export async function createSocketServer({ settings, database, logger }) {
     logger,
     getAdapterId: () => io.sockets.adapter.uid,
     onListening: () => adapterEvents.emit('listening'),
-    onError: () => resyncLocalSockets(io),
+    onError: () => resync.resyncLocalSockets(),
   });
   const io = new Server({
     adapter,
@@ -35,14 +35,14 @@ export async function createSocketServer({ settings, database, logger }) {
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
-  listenForResyncs(io);
+  const resync = createResync(io);
 
   await once(adapterEvents, 'listening');
   adapterEvents.on('listening', () => {
     logger.warn('Event listener reconnected');
-    resyncLocalSockets(io);
+    resync.resyncLocalSockets();
   });
-  return { io, flushAdapter: flush, closeAdapter: close };
+  return { io, resync, flushAdapter: flush, closeAdapter: close };
 }
 
 export function attachSocketServer(io, httpServer) {

@@ -1,7 +1,6 @@
-import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { startInterval } from '../platform/intervals.js';
+import { recountActedStage, startActedStageUpdates } from './actedStage.js';
 import { DELIVERY_TASKS } from './delivery.js';
-import { recordActedStage } from './funnel.js';
 import { listenForAcknowledgements } from './receipts.js';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
@@ -24,10 +23,8 @@ export default {
   },
   start(context) {
     listenForAcknowledgements(context);
-    context.announcer.subscribe(ANNOUNCEMENTS.completionChanged, completions =>
-      recordActedStage(context.database, completions),
-    );
-    return startInterval(
+    const stopActedStageUpdates = startActedStageUpdates(context);
+    const stopResends = startInterval(
       {
         name: 'push resend',
         intervalMs: ACKNOWLEDGEMENT_TIMEOUT_MS,
@@ -35,7 +32,11 @@ export default {
       },
       () => resendUnacknowledgedPushes(context),
     );
+    return () => Promise.all([stopActedStageUpdates(), stopResends()]);
   },
-  jobs: { tasks: DELIVERY_TASKS, concurrency: 4 },
+  jobs: [
+    { tasks: DELIVERY_TASKS, concurrency: 4 },
+    { tasks: { recountActedStage }, concurrency: 1 },
+  ],
   deleteExpiredRows: deleteOldNotifications,
 };
