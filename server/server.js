@@ -68,6 +68,7 @@ export async function startServer({
     database,
     io,
     resync,
+    flushAdapter,
     announcer,
     emitToUsers: createUserEmitter({ io, flushAdapter }),
     codeMailer,

@@ -4,7 +4,7 @@ import { DAY_MS } from '@townbell/common/constants.js';
 
 import { createBatcher } from '../platform/batching.js';
 import { sql } from '../platform/database.js';
-import { getUserRoom } from '../platform/sockets.js';
+import { disconnectRoom, getUserRoom } from '../platform/sockets.js';
 import { hashText } from './hashing.js';
 import { USER_COLUMNS } from './users.js';
 
@@ -70,16 +70,16 @@ export function createSessionFinder(context) {
   return token => loadSession(hashText(token));
 }
 
-export async function revokeSession({ database, io }, sessionId) {
-  await database.query(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
-  io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+export async function revokeSession(context, sessionId) {
+  await context.database.query(
+    sql`DELETE FROM sessions WHERE id = ${sessionId}`,
+  );
+  await disconnectRoom(context, getSessionRoom(sessionId));
 }
 
-export async function revokeUserSessions({ io }, transaction, userId) {
+export async function revokeUserSessions(context, transaction, userId) {
   await transaction.query(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
-  transaction.onCommit(() =>
-    io.in(getUserRoom(userId)).disconnectSockets(true),
-  );
+  transaction.onCommit(() => disconnectRoom(context, getUserRoom(userId)));
 }
 
 export async function deleteExpiredSessions({ database, clock }) {

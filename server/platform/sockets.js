@@ -16,6 +16,14 @@ export function getUserRoom(userId) {
   return `user:${userId}`;
 }
 
+/** Closes this process's sockets in `room`, and resolves once the other processes are told. */
+export function disconnectRoom({ io, flushAdapter }, room) {
+  io.in(room).disconnectSockets(true);
+  // The call above closes local sockets only after its NOTIFY has committed.
+  io.local.in(room).disconnectSockets(true);
+  return flushAdapter();
+}
+
 /** Resolves once this process receives the events of the others. */
 export async function createSocketServer({ settings, database, logger }) {
   const adapterEvents = new EventEmitter();

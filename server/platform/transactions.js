@@ -36,7 +36,7 @@ async function withTransactionClient(pool, callback) {
   } finally {
     client.release(!isReusable);
   }
-  commitCallbacks.forEach(commitCallback => commitCallback());
+  await Promise.all(commitCallbacks.map(commitCallback => commitCallback()));
   return result;
 }
 

@@ -2,13 +2,14 @@ import { getSessionRoom } from '../accounts/sessions.js';
 import { lockActiveUser } from '../accounts/users.js';
 import { sql } from '../platform/database.js';
 import { acquireTransactionLock } from '../platform/locks.js';
+import { disconnectRoom } from '../platform/sockets.js';
 
 /**
  * Binds the installation `token` to a session. An installation holds one session
  * at a time, so one that it left behind by signing out offline is revoked.
  */
-export function bindDevice({ database, io }, token, { sessionId, userId }) {
-  return database.runTransaction(async transaction => {
+export function bindDevice(context, token, { sessionId, userId }) {
+  return context.database.runTransaction(async transaction => {
     await lockActiveUser(transaction, userId);
     await acquireTransactionLock(transaction, `device:${token}`);
     const previousSession = await transaction.queryOne(sql`
@@ -22,7 +23,7 @@ export function bindDevice({ database, io }, token, { sessionId, userId }) {
       ON CONFLICT (session_id) DO UPDATE SET token = excluded.token`);
     if (previousSession) {
       transaction.onCommit(() =>
-        io.in(getSessionRoom(previousSession.id)).disconnectSockets(true),
+        disconnectRoom(context, getSessionRoom(previousSession.id)),
       );
     }
   });
