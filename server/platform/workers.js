@@ -41,6 +41,16 @@ function waitForPoolExit(workerPool, events) {
   ]);
 }
 
+// graphile-worker 0.17 looks up its task ids with a pool's first fetch, and caches
+// a failure too. Such a pool never runs a job, so it has to be replaced.
+function shutDownIfFirstFetchFails(workerPool, events) {
+  const shutDownPool = () => workerPool.gracefulShutdown();
+  const keepPool = () => events.off('worker:getJob:error', shutDownPool);
+  events.once('worker:getJob:error', shutDownPool);
+  events.once('worker:getJob:empty', keepPool);
+  events.once('job:start', keepPool);
+}
+
 /**
  * Starts one worker pool per `{ tasks, concurrency }` group, so that a backlog
  * in one group never delays another. Tasks are called as `task(context, payload)`.
@@ -73,6 +83,19 @@ export function startWorkers(context, groups) {
     }
   }
 
+  // graphile-worker keeps some memory for every pool, so none is started in an outage.
+  async function waitForDatabase() {
+    while (!isStopping) {
+      await sleep(POLL_INTERVAL_MS);
+      try {
+        await pool.query('SELECT');
+        return;
+      } catch (error) {
+        logger.warn({ error }, 'Worker pool is waiting for the database');
+      }
+    }
+  }
+
   async function superviseGroup({ tasks, concurrency }) {
     const taskList = Object.fromEntries(
       Object.entries(tasks).map(([name, task]) => [
@@ -99,10 +122,12 @@ export function startWorkers(context, groups) {
       const events = new EventEmitter();
       const workerPool = runTaskList({ ...options, events }, taskList, pool);
       workerPools.add(workerPool);
+      shutDownIfFirstFetchFails(workerPool, events);
       await waitForPoolExit(workerPool, events).catch(error =>
         logger.error({ error }, 'Worker pool exited'),
       );
       workerPools.delete(workerPool);
+      await waitForDatabase();
     }
   }
 
