@@ -16,7 +16,7 @@ import workflows from './workflows/index.js';
  * - registerRoutes(router, context): routes that need a bearer token
  * - registerAnonymousRoutes(router, context)
  * - start(context): subscribes to sockets and announcements; may return a stop function
- * - jobs: { tasks, concurrency }, or an array of those for separate worker pools
+ * - jobs: { tasks, concurrency }
  * - deleteExpiredRows(context): called periodically on every process
  */
 export const FEATURES = [

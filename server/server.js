@@ -53,7 +53,7 @@ export async function startServer({
     logger,
     timeoutMs: STATEMENT_TIMEOUT_MS,
   });
-  const { io, resync, flushAdapter, closeAdapter } = await createSocketServer({
+  const { io, flushAdapter, closeAdapter } = await createSocketServer({
     settings,
     database,
     logger,
@@ -67,7 +67,6 @@ export async function startServer({
     clock,
     database,
     io,
-    resync,
     flushAdapter,
     announcer,
     emitToUsers: createUserEmitter({ io, flushAdapter }),

@@ -3,18 +3,19 @@ import { SECOND_MS } from '@townbell/common/constants.js';
 import { sql } from './database.js';
 import { HEARTBEAT_TIMEOUT_MS, startHeartbeats } from './heartbeats.js';
 import { startInterval } from './intervals.js';
+import { resyncAllSockets } from './resync.js';
 
 const RECOVERY_INTERVAL_MS = 2 * SECOND_MS;
 const STALE_BEFORE = sql`now() - ${HEARTBEAT_TIMEOUT_MS}::float8 * interval '1 millisecond'`;
 
-async function removeStaleHeartbeats({ database, resync, logger }) {
+async function removeStaleHeartbeats({ database, io, logger }) {
   const rows = await database.query(
     sql`DELETE FROM worker_heartbeats WHERE seen_at < ${STALE_BEFORE} RETURNING pool_id`,
   );
   if (rows.length > 0) {
     logger.warn('A server process stopped sending heartbeats');
     // It may have committed writes whose events it never sent.
-    resync.resyncAllSockets();
+    resyncAllSockets(io);
   }
 }
 

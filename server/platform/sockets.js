@@ -4,7 +4,7 @@ import { SECOND_MS } from '@townbell/common/constants.js';
 import { Server } from 'socket.io';
 
 import { convertToApiError } from './http.js';
-import { createResync } from './resync.js';
+import { listenForResyncs, resyncLocalSockets } from './resync.js';
 import { createSocketAdapter } from './socketAdapter.js';
 import { createUpgradeLimiter, limitMessageRate } from './socketLimits.js';
 import { parseInput } from './validation.js';
@@ -32,7 +32,7 @@ export async function createSocketServer({ settings, database, logger }) {
     logger,
     getAdapterId: () => io.sockets.adapter.uid,
     onListening: () => adapterEvents.emit('listening'),
-    onError: () => resync.resyncLocalSockets(),
+    onError: () => resyncLocalSockets(io),
   });
   const io = new Server({
     adapter,
@@ -43,14 +43,14 @@ export async function createSocketServer({ settings, database, logger }) {
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
-  const resync = createResync(io);
+  listenForResyncs(io);
 
   await once(adapterEvents, 'listening');
   adapterEvents.on('listening', () => {
     logger.warn('Event listener reconnected');
-    resync.resyncLocalSockets();
+    resyncLocalSockets(io);
   });
-  return { io, resync, flushAdapter: flush, closeAdapter: close };
+  return { io, flushAdapter: flush, closeAdapter: close };
 }
 
 export function attachSocketServer(io, httpServer) {

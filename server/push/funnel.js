@@ -32,7 +32,7 @@ export async function recordFunnelStage(database, stage, recipientStatement) {
 
 /**
  * Counts each `{ userId, actionId }` whose user has both opened the action's push
- * and completed the action. Either can come first, so call it after each commits.
+ * and completed the action. Either can come first, so call it for both.
  */
 export function recordActedStage(database, candidates) {
   return recordFunnelStage(

@@ -55,9 +55,9 @@ export async function markNotificationsRead(database, userId, through) {
 }
 
 /** Opening a notification also reads it and proves its delivery. */
-export async function markNotificationOpened(database, session, messageId) {
-  const notification = await database.runTransaction(async transaction => {
-    const row = requireFound(
+export function markNotificationOpened(database, session, messageId) {
+  return database.runTransaction(async transaction => {
+    const notification = requireFound(
       await transaction.queryOne(sql`
         UPDATE notifications SET is_read = true FROM push_messages
         WHERE push_messages.id = message_id
@@ -70,7 +70,6 @@ export async function markNotificationOpened(database, session, messageId) {
       'opened',
       sql`SELECT ${messageId}::uuid AS message_id, ${session.userId}::uuid AS user_id`,
     );
-    return row;
+    await recordActedStage(transaction, [notification]);
   });
-  await recordActedStage(database, [notification]);
 }

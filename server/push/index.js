@@ -1,6 +1,8 @@
+import { ANNOUNCEMENTS } from '../platform/announcements.js';
 import { startInterval } from '../platform/intervals.js';
-import { recountActedStage, startActedStageUpdates } from './actedStage.js';
+import { ACTED_CHECK_INTERVAL_MS, checkActedStage } from './actedCheck.js';
 import { DELIVERY_TASKS } from './delivery.js';
+import { recordActedStage } from './funnel.js';
 import { listenForAcknowledgements } from './receipts.js';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
@@ -23,20 +25,20 @@ export default {
   },
   start(context) {
     listenForAcknowledgements(context);
-    const stopActedStageUpdates = startActedStageUpdates(context);
+    context.announcer.subscribe(ANNOUNCEMENTS.completionChanged, completions =>
+      recordActedStage(context.database, completions),
+    );
+    const { logger } = context;
     const stopResends = startInterval(
-      {
-        name: 'push resend',
-        intervalMs: ACKNOWLEDGEMENT_TIMEOUT_MS,
-        logger: context.logger,
-      },
+      { name: 'push resend', intervalMs: ACKNOWLEDGEMENT_TIMEOUT_MS, logger },
       () => resendUnacknowledgedPushes(context),
     );
-    return () => Promise.all([stopActedStageUpdates(), stopResends()]);
+    const stopActedChecks = startInterval(
+      { name: 'acted check', intervalMs: ACTED_CHECK_INTERVAL_MS, logger },
+      () => checkActedStage(context),
+    );
+    return () => Promise.all([stopResends(), stopActedChecks()]);
   },
-  jobs: [
-    { tasks: DELIVERY_TASKS, concurrency: 4 },
-    { tasks: { recountActedStage }, concurrency: 1 },
-  ],
+  jobs: { tasks: DELIVERY_TASKS, concurrency: 4 },
   deleteExpiredRows: deleteOldNotifications,
 };

@@ -10,7 +10,12 @@ import {
   applyMigrations,
   MIGRATIONS_DIRECTORY,
 } from '../../../server/platform/migrations.js';
+import {
+  checkActedStage,
+  COMMIT_MARGIN_MS,
+} from '../../../server/push/actedCheck.js';
 import { MAX_BATCH_SIZE } from '../../../server/push/batches.js';
+import { getFunnel } from '../../../server/push/funnel.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { createTestDatabase } from '../../support/databases.js';
 import { createAction } from '../../support/fixtures/actions.js';
@@ -117,4 +122,38 @@ test('a partly sent push reaches its remaining recipients after an upgrade', asy
   await server.waitForJobs();
 
   expect(gateway.pushes.map(push => push.userId)).toEqual(userIds.slice(1));
+});
+
+test('a participant whom the first release missed counts as acted after an upgrade', async () => {
+  const publisher = await createPublisher({ database, clock });
+  const action = await createAction({ database, clock }, publisher);
+  const [userId] = await insertFollowers({ database, clock }, publisher, 1);
+  const createdAt = clock.now();
+  const { id: messageId } = await insertRow(database, 'push_messages', {
+    actionId: action.id,
+    publisherId: publisher.id,
+    title: publisher.name,
+    body: action.title,
+    url: HISTORY_LINK,
+    createdAt,
+    fannedOutAt: createdAt,
+  });
+  await insertRow(database, 'notifications', { messageId, userId, createdAt });
+  await insertRow(database, 'funnel_entries', {
+    messageId,
+    userId,
+    stage: 'opened',
+  });
+  await insertRow(database, 'participants', {
+    actionId: action.id,
+    userId,
+    createdAt,
+  });
+  clock.advance(COMMIT_MARGIN_MS);
+
+  await applyMigrations(testDatabase.url);
+  await checkActedStage({ database, clock });
+
+  const funnel = await getFunnel(database, publisher.editor.id, action.id);
+  expect(funnel.actedCount).toBe(1);
 });
