@@ -88,7 +88,8 @@ export function startWorkers(context, groups) {
     while (!isStopping) {
       await sleep(POLL_INTERVAL_MS);
       try {
-        await pool.query('SELECT');
+        // A write, because a read-only database cannot run jobs either.
+        await pool.query('DELETE FROM worker_heartbeats WHERE false');
         return;
       } catch (error) {
         logger.warn({ error }, 'Worker pool is waiting for the database');

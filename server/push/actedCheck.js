@@ -9,13 +9,17 @@ export const COMMIT_MARGIN_MS = MINUTE_MS;
 export const PARTICIPANT_BATCH_SIZE = 2000;
 
 function listMessagesToCheck(database, cutoff) {
-  // min() reads one index entry per message, where EXISTS could scan all participants.
+  // Only participants_by_action_time matches this row comparison and order, so
+  // one index entry is read per message, whatever the statistics are.
   return database.query(sql`
-    SELECT id FROM push_messages
-    WHERE action_id IS NOT NULL AND NOT is_purged AND ${cutoff} >= (
-      SELECT min(created_at) FROM participants
-      WHERE action_id = push_messages.action_id AND created_at > acted_checked_through
-    )`);
+    SELECT push_messages.id FROM push_messages, LATERAL (
+      SELECT action_id, created_at FROM participants
+      WHERE (action_id, created_at) > (push_messages.action_id, acted_checked_through)
+      ORDER BY action_id, created_at LIMIT 1
+    ) AS next_participant
+    WHERE push_messages.action_id IS NOT NULL AND NOT is_purged
+      AND next_participant.action_id = push_messages.action_id
+      AND next_participant.created_at <= ${cutoff}`);
 }
 
 /** Returns false if no participant is left to check, or another process has the message. */

@@ -60,12 +60,18 @@ function withFailingActedStatement(table, sendRequest) {
   });
 }
 
+function getTimeAfter(delayMs) {
+  return new Date(server.clock.now().getTime() + delayMs);
+}
+
 // The server's clock stays behind, so that its own check does not run beside this one.
-function checkAfterMargin({ isStopping = false } = {}) {
-  const laterTime = new Date(server.clock.now().getTime() + COMMIT_MARGIN_MS);
+function checkAfterMargin({
+  delayMs = COMMIT_MARGIN_MS,
+  isStopping = false,
+} = {}) {
   return checkActedStage({
     database: server.database,
-    clock: { now: () => laterTime },
+    clock: { now: () => getTimeAfter(delayMs) },
     isStopping,
   });
 }
@@ -100,15 +106,31 @@ test('the check counts only those who both opened and completed', async () => {
 });
 
 test('the check counts a participant who commits after a newer one', async () => {
-  const { publisher, action, userIds } = await publishToFollowers(2);
-  const earlierTime = new Date(server.clock.now() - 1);
-  await insertParticipants(action, [userIds[0]]);
-  await checkActedStage(server.context);
-  await insertParticipants(action, [userIds[1]], earlierTime);
-
+  const { publisher, action, userIds } = await publishToFollowers(3);
+  const [oldUserId, lateUserId, newUserId] = userIds;
+  const recentTime = getTimeAfter(COMMIT_MARGIN_MS / 2);
+  await insertParticipants(action, [oldUserId]);
+  await insertParticipants(action, [newUserId], recentTime);
   await checkAfterMargin();
+  await insertParticipants(action, [lateUserId], new Date(recentTime - 1));
 
-  expect(await getActedCount(publisher, action)).toBe(2);
+  await checkAfterMargin({ delayMs: 2 * COMMIT_MARGIN_MS });
+
+  expect(await getActedCount(publisher, action)).toBe(3);
+});
+
+test('the check skips a push that another process is checking', async () => {
+  const { publisher, action, userIds } = await publishToFollowers(1);
+  await insertParticipants(action, userIds);
+
+  await server.database.runTransaction(async transaction => {
+    await transaction.query(
+      sql`SELECT FROM push_messages WHERE action_id = ${action.id} FOR NO KEY UPDATE`,
+    );
+    await checkAfterMargin();
+  });
+
+  expect(await getActedCount(publisher, action)).toBe(0);
 });
 
 test('the check misses nobody when equal times cross the end of a batch', async () => {
